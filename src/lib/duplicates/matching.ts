@@ -1,0 +1,104 @@
+import { HOURS_MATCH_RATIO } from '../../config';
+import { normalizeText } from '../../utils/text';
+import type { Decimal } from '../decimal';
+import { type CostSettings, type Figures, getAnnualHours, getFigures } from '../figures';
+import type { Formatter } from '../formatter';
+import type { DuplicatePair, Problem } from '../model';
+import { compareByCreation, type CostedProblem } from '../ranking';
+
+/** A problem with the values that matching needs, computed once. */
+export interface MatchCandidate extends CostedProblem {
+  titleWords: readonly string[];
+  /** The smallest number of person-minutes that is within 20% of this problem's. */
+  minMatchingMinutes: Decimal | null;
+}
+
+/** Apostrophe, hyphen-minus, Unicode hyphen and soft hyphen, after normalizeText. */
+const WORD_JOINERS = /['\-\u2010\u00AD]/g;
+
+/** A word cannot start with a mark, which excludes the variation selector after an emoji. */
+const WORD = /[\p{L}\p{N}][\p{L}\p{M}\p{N}]*/gu;
+
+const TITLE_REASON_PREFIX = 'Shared title words: ';
+
+/** Keyed by Figures, whose identity changes when the problem or the settings change. */
+const candidateCache = new WeakMap<Figures, MatchCandidate>();
+
+export function extractTitleWords(title: string): string[] {
+  return [...new Set(normalizeText(title).replace(WORD_JOINERS, '').match(WORD))];
+}
+
+export function getMatchCandidate(problem: Problem, settings: CostSettings): MatchCandidate {
+  const figures = getFigures(problem, settings);
+  const candidate = candidateCache.get(figures) ?? {
+    problem,
+    figures,
+    titleWords: extractTitleWords(problem.title),
+    minMatchingMinutes: figures.personMinutes?.times(HOURS_MATCH_RATIO) ?? null,
+  };
+  candidateCache.set(figures, candidate);
+  return candidate;
+}
+
+function listSharedWords(a: MatchCandidate, b: MatchCandidate): string[] {
+  return a.titleWords.filter((word) => b.titleWords.includes(word));
+}
+
+/** True when shared words make up at least half of all the words in the two titles. */
+export function hasMatchingTitles(a: MatchCandidate, b: MatchCandidate): boolean {
+  const sharedOccurrenceCount = 2 * listSharedWords(a, b).length;
+  const totalWordCount = a.titleWords.length + b.titleWords.length;
+  return sharedOccurrenceCount > 0 && 2 * sharedOccurrenceCount >= totalWordCount;
+}
+
+function isAtLeast(value: Decimal | null, minimum: Decimal | null): boolean {
+  return value !== null && minimum !== null && value.greaterThanOrEqualTo(minimum);
+}
+
+export function hasMatchingHours(a: MatchCandidate, b: MatchCandidate): boolean {
+  return (
+    isAtLeast(a.figures.personMinutes, b.minMatchingMinutes) &&
+    isAtLeast(b.figures.personMinutes, a.minMatchingMinutes)
+  );
+}
+
+export function isLikelyDuplicate(a: MatchCandidate, b: MatchCandidate): boolean {
+  return (
+    a.problem.auditId !== b.problem.auditId &&
+    a.problem.kindCode === b.problem.kindCode &&
+    (hasMatchingTitles(a, b) || hasMatchingHours(a, b))
+  );
+}
+
+/** Selects the problem with fewer hours, or the later one if the hours are equal or unknown. */
+export function selectHeldBackProblem(a: CostedProblem, b: CostedProblem): Problem {
+  const minutesA = a.figures.personMinutes;
+  const minutesB = b.figures.personMinutes;
+  if (minutesA === null || minutesB === null || minutesA.equals(minutesB)) {
+    return compareByCreation(a.problem, b.problem) > 0 ? a.problem : b.problem;
+  }
+  return minutesA.lessThan(minutesB) ? a.problem : b.problem;
+}
+
+export function listMatchReasons(
+  a: MatchCandidate,
+  b: MatchCandidate,
+  formatter: Formatter,
+): string[] {
+  const reasons: string[] = [];
+  if (a.problem.kindCode === b.problem.kindCode) reasons.push('Same kind');
+  if (hasMatchingTitles(a, b)) {
+    reasons.push(TITLE_REASON_PREFIX + listSharedWords(a, b).join(', '));
+  }
+  if (hasMatchingHours(a, b)) {
+    const hoursA = formatter.formatRounded(getAnnualHours(a.figures));
+    const hoursB = formatter.formatRounded(getAnnualHours(b.figures));
+    reasons.push(`Annual hours within 20%: ${hoursA} and ${hoursB}`);
+  }
+  return reasons;
+}
+
+/** Reads the stored reasons, which detection refreshes whenever either problem changes. */
+export function hasTitleReason(pair: DuplicatePair): boolean {
+  return pair.reasons.some((reason) => reason.startsWith(TITLE_REASON_PREFIX));
+}

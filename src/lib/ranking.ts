@@ -1,0 +1,52 @@
+import { compareStrings } from '../utils/text';
+import { compareDescending } from './decimal';
+import { type CostSettings, type Figures, getFigures, isIncomplete } from './figures';
+import type { Problem } from './model';
+
+export interface CostedProblem {
+  problem: Problem;
+  figures: Figures;
+}
+
+export interface RankedProblem extends CostedProblem {
+  /** Starts at 1. `null` for a held-back or incomplete problem. */
+  rank: number | null;
+  isHeldBack: boolean;
+}
+
+export function compareByCreation(a: Problem, b: Problem): number {
+  return compareStrings(a.createdAt, b.createdAt) || compareStrings(a.id, b.id);
+}
+
+/** Orders by hours, descending with unknown last, and then by creation. */
+export function compareByHours(a: CostedProblem, b: CostedProblem): number {
+  return (
+    compareDescending(a.figures.personMinutes, b.figures.personMinutes) ||
+    compareByCreation(a.problem, b.problem)
+  );
+}
+
+function compareByPriority(a: CostedProblem, b: CostedProblem): number {
+  return (
+    compareDescending(a.figures.scaledPriority, b.figures.scaledPriority) || compareByHours(a, b)
+  );
+}
+
+export function costProblems(
+  problems: readonly Problem[],
+  settings: CostSettings,
+): CostedProblem[] {
+  return problems.map((problem) => ({ problem, figures: getFigures(problem, settings) }));
+}
+
+export function rankProblems(
+  problems: readonly CostedProblem[],
+  heldBackIds: ReadonlySet<string>,
+): RankedProblem[] {
+  let nextRank = 1;
+  return [...problems].sort(compareByPriority).map(({ problem, figures }) => {
+    const isHeldBack = heldBackIds.has(problem.id);
+    const rank = isHeldBack || isIncomplete(figures) ? null : nextRank++;
+    return { problem, figures, rank, isHeldBack };
+  });
+}
