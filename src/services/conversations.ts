@@ -1,0 +1,83 @@
+import { isFinishedStatus, listConversationProblems } from '../lib/audits';
+import type { Conversation, ConversationId, DraftState } from '../lib/model';
+import { getConversationKey, getRequiredRow, type Transaction } from '../storage/storage';
+import { updateAuditRow } from './audits';
+import type { Services } from './services';
+
+type ConversationChanges = Pick<Conversation, 'status'> & Partial<Conversation>;
+
+const NO_DRAFT = { stepIndex: 0, draft: null } as const;
+
+/** Also reopens a complete audit if the new status leaves this conversation unfinished. */
+async function saveConversationRow(
+  services: Services,
+  transaction: Transaction,
+  { auditId, kindCode }: ConversationId,
+  changes: ConversationChanges,
+): Promise<void> {
+  const key = getConversationKey({ auditId, kindCode });
+  const existingRow = await transaction.getRow('conversations', key);
+  await transaction.saveRows('conversations', [
+    { auditId, kindCode, ...NO_DRAFT, ...existingRow, ...changes },
+  ]);
+
+  const audit = await getRequiredRow(transaction, 'audits', auditId);
+  if (audit.status === 'complete' && !isFinishedStatus(changes.status)) {
+    await updateAuditRow(services, transaction, auditId, { status: 'draft' });
+  }
+}
+
+/** Sets the status to "done" and removes the draft, inside `transaction`. */
+export function markConversationDone(
+  services: Services,
+  transaction: Transaction,
+  conversationId: ConversationId,
+): Promise<void> {
+  return saveConversationRow(services, transaction, conversationId, {
+    status: 'done',
+    ...NO_DRAFT,
+  });
+}
+
+export function saveDraft(
+  services: Services,
+  conversationId: ConversationId,
+  draftState: DraftState,
+): Promise<void> {
+  return services.storage.runTransaction((transaction) =>
+    saveConversationRow(services, transaction, conversationId, {
+      status: 'in_progress',
+      ...draftState,
+    }),
+  );
+}
+
+export function discardDraft(services: Services, conversationId: ConversationId): Promise<void> {
+  return services.storage.runTransaction(async (transaction) => {
+    const problems = listConversationProblems(
+      await transaction.listRows('problems'),
+      conversationId,
+    );
+    const status = problems.length > 0 ? 'done' : 'not_started';
+    await saveConversationRow(services, transaction, conversationId, { status, ...NO_DRAFT });
+  });
+}
+
+export function completeConversation(
+  services: Services,
+  conversationId: ConversationId,
+): Promise<void> {
+  return services.storage.runTransaction((transaction) =>
+    markConversationDone(services, transaction, conversationId),
+  );
+}
+
+/** Keeps the saved problems and the draft. */
+export function skipConversation(
+  services: Services,
+  conversationId: ConversationId,
+): Promise<void> {
+  return services.storage.runTransaction((transaction) =>
+    saveConversationRow(services, transaction, conversationId, { status: 'skipped' }),
+  );
+}

@@ -1,0 +1,3 @@
+export function loadValidation(): Promise<typeof import('./validation')> {
+  return import('./validation');
+}
