@@ -1,0 +1,66 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Calendar, en, registerTranslation } from 'react-native-paper-dates';
+
+import { type Day, toLocalDate, toLocalDay } from '../utils/dates';
+import { Button } from './Button';
+import { Deferred } from './Deferred';
+import { Dialog } from './Dialog';
+
+interface CalendarDialogProps {
+  title: string;
+  selectedDay: Day;
+  minDay?: Day;
+  maxDay?: Day;
+  onSelect: (day: Day) => void;
+  /** Called after a selection, and on cancellation. */
+  onClose: () => void;
+}
+
+/** The calendar is in English, like the rest of the interface. */
+const CALENDAR_LOCALE = 'en';
+const CALENDAR_HEIGHT = 400;
+
+registerTranslation(CALENDAR_LOCALE, en);
+
+export function CalendarDialog({
+  title,
+  selectedDay,
+  minDay,
+  maxDay,
+  onSelect,
+  onClose,
+}: CalendarDialogProps): ReactElement {
+  function handleChange({ date }: { date: Date | undefined }): void {
+    if (date) onSelect(toLocalDay(date));
+    onClose();
+  }
+
+  return (
+    <Dialog
+      title={title}
+      onDismiss={onClose}
+      actions={<Button label="Cancel" variant="outlined" onPress={onClose} />}
+    >
+      <View style={styles.calendar}>
+        <Deferred>
+          <Calendar
+            mode="single"
+            locale={CALENDAR_LOCALE}
+            startWeekOnMonday
+            date={toLocalDate(selectedDay)}
+            validRange={{
+              startDate: minDay ? toLocalDate(minDay) : undefined,
+              endDate: maxDay ? toLocalDate(maxDay) : undefined,
+            }}
+            onChange={handleChange}
+          />
+        </Deferred>
+      </View>
+    </Dialog>
+  );
+}
+
+const styles = StyleSheet.create({
+  calendar: { height: CALENDAR_HEIGHT, flexShrink: 1 },
+});

@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { FlatList, StyleSheet } from 'react-native';
+
+import { spacing } from '../theme';
+
+interface ListBodyProps<Item> {
+  items: readonly Item[];
+  getKey: (item: Item) => string;
+  renderItem: (item: Item) => ReactElement;
+  /** The number of rows in the first render. More are added as the list measures itself. */
+  initialRowCount: number;
+  header?: ReactElement;
+  footer?: ReactElement;
+  emptyState?: ReactElement;
+}
+
+/** The height of the rendered area, in viewports. */
+const WINDOW_SIZE = 5;
+
+/** A page's virtualised list. */
+export function ListBody<Item>({
+  items,
+  getKey,
+  renderItem,
+  initialRowCount,
+  header,
+  footer,
+  emptyState,
+}: ListBodyProps<Item>): ReactElement {
+  return (
+    <FlatList
+      data={items}
+      keyExtractor={getKey}
+      renderItem={({ item }) => renderItem(item)}
+      initialNumToRender={initialRowCount}
+      maxToRenderPerBatch={initialRowCount}
+      windowSize={WINDOW_SIZE}
+      ListHeaderComponent={header}
+      ListFooterComponent={footer}
+      ListEmptyComponent={emptyState}
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { padding: spacing.lg, paddingBottom: spacing.section, gap: spacing.md },
+});

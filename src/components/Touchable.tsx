@@ -1,0 +1,52 @@
+import type { ReactElement, ReactNode } from 'react';
+import {
+  type AccessibilityProps,
+  type GestureResponderEvent,
+  Pressable,
+  type StyleProp,
+  StyleSheet,
+  type ViewStyle,
+} from 'react-native';
+
+import { useDoubleTapGuard } from './DoubleTapGuard';
+
+interface TouchableProps extends AccessibilityProps {
+  children: ReactNode;
+  onPress: () => void;
+  isDisabled?: boolean;
+  /** Defaults to true for a button, and to false for a toggle. */
+  isDoubleTapBlocked?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** The base of every control. */
+export function Touchable({
+  role = 'button',
+  onPress,
+  isDisabled = false,
+  isDoubleTapBlocked = role === 'button',
+  style,
+  ...pressableProps
+}: TouchableProps): ReactElement {
+  const blockSecondTap = useDoubleTapGuard();
+
+  function handlePress({ nativeEvent: { pageX, pageY } }: GestureResponderEvent): void {
+    // A press from a keyboard or a screen reader has no position.
+    if (isDoubleTapBlocked && pageX !== undefined) blockSecondTap({ pageX, pageY });
+    onPress();
+  }
+
+  return (
+    <Pressable
+      role={role}
+      disabled={isDisabled}
+      onPress={handlePress}
+      style={({ pressed }) => [style, pressed && styles.pressed]}
+      {...pressableProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  pressed: { opacity: 0.7 },
+});

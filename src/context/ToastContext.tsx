@@ -1,0 +1,35 @@
+import { type PropsWithChildren, type ReactElement, useCallback, useEffect, useState } from 'react';
+import { AccessibilityInfo } from 'react-native';
+
+import { Toast, type ToastProps, type ToastTone } from '../components/Toast';
+import { createRequiredContext } from './create-required-context';
+
+type ShowToast = (message: string, tone?: ToastTone) => void;
+
+const DURATIONS_MS: Record<ToastTone, number> = { success: 2000, warning: 6000, danger: 6000 };
+
+const [ToastContext, useToast] = createRequiredContext<ShowToast>('ToastContext');
+
+export { useToast };
+
+export function ToastProvider({ children }: PropsWithChildren): ReactElement {
+  const [toast, setToast] = useState<ToastProps | null>(null);
+  const showToast = useCallback<ShowToast>(
+    (message, tone = 'success') => setToast({ message, tone }),
+    [],
+  );
+
+  useEffect(() => {
+    if (toast === null) return;
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    const timeoutId = setTimeout(() => setToast(null), DURATIONS_MS[toast.tone]);
+    return () => clearTimeout(timeoutId);
+  }, [toast]);
+
+  return (
+    <ToastContext value={showToast}>
+      {children}
+      {toast && <Toast {...toast} />}
+    </ToastContext>
+  );
+}
