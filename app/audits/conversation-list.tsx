@@ -1,0 +1,97 @@
+import { type ReactElement, useCallback } from 'react';
+
+import { AuditProgress } from '../../src/components/AuditProgress';
+import { Button, ButtonRow } from '../../src/components/Button';
+import { DeletedRecordPage } from '../../src/components/DeletedRecordPage';
+import { KindRow } from '../../src/components/KindRow';
+import { ListBody } from '../../src/components/ListBody';
+import { Page } from '../../src/components/Page';
+import { useAuditActions } from '../../src/hooks/useAuditActions';
+import { useFormatter } from '../../src/hooks/useFormatter';
+import { useSnapshot } from '../../src/hooks/useSnapshot';
+import { describeRoleAndDate, listKindProgress, summarizeAudits } from '../../src/lib/audits';
+import type { KindCode } from '../../src/lib/model';
+import { NO_PROBLEM_FILTER } from '../../src/lib/problem-filter';
+import { updateProblemFilter } from '../../src/store/filters';
+import { useAppNavigation, useRouteParams } from '../routes';
+
+export default function ConversationListScreen(): ReactElement {
+  const navigation = useAppNavigation();
+  const { auditId } = useRouteParams<'ConversationList'>();
+  const snapshot = useSnapshot();
+  const formatter = useFormatter();
+  const actions = useAuditActions(auditId);
+  const handleOpenKind = useCallback(
+    (kindCode: KindCode) => navigation.navigate('Conversation', { auditId, kindCode }),
+    [navigation, auditId],
+  );
+
+  const summary = summarizeAudits(snapshot).find(({ audit }) => audit.id === auditId);
+  if (!summary) return <DeletedRecordPage recordName="Audit" onBack={navigation.goBack} />;
+
+  const progress = listKindProgress(snapshot, auditId);
+  const problems = snapshot.problems.filter((problem) => problem.auditId === auditId);
+
+  function handleSeeProblems(): void {
+    updateProblemFilter({ ...NO_PROBLEM_FILTER, auditId });
+    navigation.navigate('ProblemList');
+  }
+
+  const completeFooter = (
+    <ButtonRow>
+      <Button label="Reopen audit" variant="outlined" flexGrow={1} onPress={actions.reopenAudit} />
+      {problems.length > 0 && (
+        <Button label="See problems" flexGrow={1} onPress={handleSeeProblems} />
+      )}
+    </ButtonRow>
+  );
+  const draftFooter = (
+    <ButtonRow>
+      {progress.some(({ status }) => status === 'not_started') && (
+        <Button
+          label="Skip the rest"
+          variant="outlined"
+          flexGrow={1}
+          onPress={actions.skipRemainingKinds}
+        />
+      )}
+      <Button label="Finish audit" flexGrow={1} onPress={actions.requestFinish} />
+    </ButtonRow>
+  );
+
+  return (
+    <Page
+      header={{
+        title: summary.audit.title,
+        subtitle: describeRoleAndDate(summary.audit, formatter),
+        onBack: navigation.goBack,
+        action: { label: 'Edit', onPress: () => navigation.navigate('AuditForm', { auditId }) },
+      }}
+      footer={summary.audit.status === 'complete' ? completeFooter : draftFooter}
+    >
+      <ListBody
+        items={progress}
+        getKey={({ kind }) => kind.code}
+        initialRowCount={6}
+        header={<AuditProgress summary={summary} formatter={formatter} />}
+        footer={
+          <Button
+            label="Delete audit"
+            icon="trash-outline"
+            variant="dangerText"
+            onPress={() => actions.requestDeletion(navigation.goBack)}
+          />
+        }
+        renderItem={({ kind, status }) => (
+          <KindRow
+            kind={kind}
+            status={status}
+            problemCount={problems.filter(({ kindCode }) => kindCode === kind.code).length}
+            formatter={formatter}
+            onOpen={handleOpenKind}
+          />
+        )}
+      />
+    </Page>
+  );
+}

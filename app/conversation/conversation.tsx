@@ -1,0 +1,80 @@
+import { type ReactElement, useState } from 'react';
+
+import { useSnapshot } from '../../src/hooks/useSnapshot';
+import {
+  findNextUnfinishedKind,
+  listConversationProblems,
+  listKindProgress,
+} from '../../src/lib/audits';
+import type { ConversationId, DraftState, Snapshot } from '../../src/lib/model';
+import { getAudit, getKind } from '../../src/lib/snapshot';
+import { getConversationKey } from '../../src/storage/storage';
+import { getPendingDraft } from '../../src/store/drafts';
+import { useAppNavigation, useRouteParams } from '../routes';
+import { SavedProblems } from './saved-problems';
+import { ScriptSteps } from './script-steps';
+
+/** A pending draft is newer than the one in the database. */
+function findDraftState(
+  snapshot: Snapshot,
+  { auditId, kindCode }: ConversationId,
+): DraftState | undefined {
+  const row = snapshot.conversations.find(
+    (item) => item.auditId === auditId && item.kindCode === kindCode,
+  );
+  const storedState = row?.draft ? { draft: row.draft, stepIndex: row.stepIndex } : undefined;
+  return getPendingDraft(getConversationKey({ auditId, kindCode })) ?? storedState;
+}
+
+function KindConversation({ auditId, kindCode }: ConversationId): ReactElement {
+  const navigation = useAppNavigation();
+  const snapshot = useSnapshot();
+  const draftState = findDraftState(snapshot, { auditId, kindCode });
+  const [isAddingProblem, setIsAddingProblem] = useState(draftState !== undefined);
+  // Incrementing this key remounts ScriptSteps with an empty form.
+  const [formKey, setFormKey] = useState(0);
+
+  const problems = listConversationProblems(snapshot.problems, { auditId, kindCode });
+  const nextKind = findNextUnfinishedKind(listKindProgress(snapshot, auditId), kindCode);
+
+  function handleMoveOn(): void {
+    if (nextKind) navigation.setParams({ kindCode: nextKind.code });
+    else navigation.goBack();
+  }
+
+  function handleDraftEnded(): void {
+    setIsAddingProblem(false);
+    setFormKey(formKey + 1);
+  }
+
+  const commonProps = {
+    audit: getAudit(snapshot, auditId),
+    kind: getKind(snapshot, kindCode),
+    onMoveOn: handleMoveOn,
+  };
+
+  if (problems.length > 0 && !isAddingProblem) {
+    return (
+      <SavedProblems
+        {...commonProps}
+        problems={problems}
+        nextKind={nextKind}
+        onAddProblem={() => setIsAddingProblem(true)}
+      />
+    );
+  }
+  return (
+    <ScriptSteps
+      key={formKey}
+      {...commonProps}
+      draftState={draftState}
+      hasSavedProblems={problems.length > 0}
+      onDraftEnded={handleDraftEnded}
+    />
+  );
+}
+
+export default function ConversationScreen(): ReactElement {
+  const { auditId, kindCode } = useRouteParams<'Conversation'>();
+  return <KindConversation key={kindCode} auditId={auditId} kindCode={kindCode} />;
+}

@@ -1,0 +1,59 @@
+import type { ReactElement } from 'react';
+import { FormProvider } from 'react-hook-form';
+
+import { Card } from '../../src/components/Card';
+import { CompanyFields, type CompanyFormValues } from '../../src/components/CompanyFields';
+import { FormPage } from '../../src/components/FormPage';
+import { LinkRow } from '../../src/components/LinkRow';
+import { Notice } from '../../src/components/Notice';
+import { useToast } from '../../src/context/ToastContext';
+import { useAction } from '../../src/hooks/useAction';
+import { useFormatter } from '../../src/hooks/useFormatter';
+import { useSnapshot } from '../../src/hooks/useSnapshot';
+import { useUnsavedChangesGuard } from '../../src/hooks/useUnsavedChangesGuard';
+import { useValidatedForm } from '../../src/hooks/useValidatedForm';
+import type { CompanyInput } from '../../src/lib/model';
+import { getCompany } from '../../src/lib/snapshot';
+import { saveCompany } from '../../src/services/company';
+import { useAppNavigation } from '../routes';
+
+export default function SettingsScreen(): ReactElement {
+  const navigation = useAppNavigation();
+  const company = getCompany(useSnapshot());
+  const formatter = useFormatter();
+  const runAction = useAction();
+  const showToast = useToast();
+  const form = useValidatedForm<CompanyFormValues, CompanyInput>('company', {
+    name: company.name,
+    currency: company.currency,
+    defaultHourlyCost: formatter.formatInput(company.defaultHourlyCost) ?? '',
+    weeksPerYear: String(company.weeksPerYear),
+  });
+  const { markSaved } = useUnsavedChangesGuard(form.formState.isDirty);
+
+  const handleSave = form.handleSubmit((input) =>
+    runAction(async (services) => {
+      await saveCompany(services, input);
+      showToast('Settings saved');
+      markSaved();
+      navigation.goBack();
+    }),
+  );
+
+  return (
+    <FormPage title="Settings" onBack={navigation.goBack} onSubmit={handleSave}>
+      <Notice message="New working weeks or a new hourly cost rework every problem's figures. A new currency converts nothing: only the symbol changes." />
+      <FormProvider {...form}>
+        <CompanyFields onSubmit={handleSave} />
+      </FormProvider>
+      <Card isDense>
+        <LinkRow
+          icon="trash-outline"
+          tone="danger"
+          title="Erase all data"
+          onPress={() => navigation.navigate('EraseData')}
+        />
+      </Card>
+    </FormPage>
+  );
+}
