@@ -9,7 +9,6 @@ import { DoubleTapGuard } from '../src/components/DoubleTapGuard';
 import { ErrorBoundary } from '../src/components/ErrorBoundary';
 import { ErrorPage } from '../src/components/ErrorPage';
 import { KeyboardContainer } from '../src/components/KeyboardContainer';
-import { LoadingPage } from '../src/components/LoadingPage';
 import { PaperIcon } from '../src/components/PaperIcon';
 import { DialogProvider } from '../src/context/DialogContext';
 import { ServicesContext } from '../src/context/ServicesContext';
@@ -28,16 +27,17 @@ interface RootProps {
 
 const PAPER_SETTINGS = { icon: PaperIcon };
 
-function StartupGate({ openStorage, device }: RootProps): ReactElement {
-  const { startup, retryStartup } = useStartup(openStorage, device);
-
+function StartupGate({
+  startup,
+  retryStartup,
+}: ReturnType<typeof useStartup>): ReactElement | null {
   useEffect(() => {
     if (startup.status !== 'loading') hideSplashScreen();
   }, [startup.status]);
 
   switch (startup.status) {
     case 'loading':
-      return <LoadingPage />;
+      return null;
     case 'failed':
       return (
         <ErrorPage
@@ -61,7 +61,8 @@ function StartupGate({ openStorage, device }: RootProps): ReactElement {
   }
 }
 
-export function Root(props: RootProps): ReactElement {
+export function Root({ openStorage, device }: RootProps): ReactElement {
+  const { startup, retryStartup } = useStartup(openStorage, device);
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
       <StatusBar style="light" />
@@ -69,7 +70,7 @@ export function Root(props: RootProps): ReactElement {
         <ToastProvider>
           <KeyboardContainer>
             <PaperProvider theme={paperTheme} settings={PAPER_SETTINGS}>
-              <StartupGate {...props} />
+              <StartupGate startup={startup} retryStartup={retryStartup} />
             </PaperProvider>
           </KeyboardContainer>
         </ToastProvider>

@@ -1,7 +1,7 @@
-import { registerRootComponent } from 'expo';
+import 'expo';
 
-import { Root } from '../app/root';
-import { browserDevice } from './browser-device';
-import { openBrowserStorage } from './browser-storage';
+import { getBrowserStorage } from './browser-storage';
 
-registerRootComponent(() => <Root openStorage={openBrowserStorage} device={browserDevice} />);
+// SQLite starts in its worker while the rest of the app loads. Root reports a failure to open.
+void getBrowserStorage();
+void import('./browser-root');

@@ -1,5 +1,4 @@
 import type { TextStyle } from 'react-native';
-import { MD3DarkTheme, type MD3Theme } from 'react-native-paper';
 
 import type { FigureName } from './lib/model';
 
@@ -9,6 +8,7 @@ export type TextVariant = keyof typeof typography;
 
 export const MONOSPACE_FONT = 'SpaceMono';
 export const MIN_TOUCH_SIZE = 44;
+export const INPUT_HEIGHT = 52;
 export const MAX_CONTENT_WIDTH = 600;
 
 export const colors = {
@@ -80,12 +80,15 @@ export const typography = {
   equation: { fontSize: 15, lineHeight: 22, fontFamily: MONOSPACE_FONT },
 } satisfies Record<string, TextStyle>;
 
-export const paperTheme: MD3Theme = {
-  ...MD3DarkTheme,
+// This does not extend MD3DarkTheme: Paper's Babel plugin has no mapping for that export, so
+// importing it would load every Paper component at start-up.
+export const paperTheme = {
+  dark: true,
+  mode: 'exact',
   colors: {
-    ...MD3DarkTheme.colors,
     primary: colors.violetLight,
     onPrimary: colors.pageDeep,
+    primaryContainer: colors.tint,
     background: colors.page,
     surface: colors.dialog,
     onSurface: colors.text,
@@ -93,6 +96,6 @@ export const paperTheme: MD3Theme = {
     outline: colors.controlBorder,
     error: colors.danger,
     backdrop: colors.backdrop,
-    elevation: { ...MD3DarkTheme.colors.elevation, level3: colors.dialog },
+    elevation: { level3: colors.dialog },
   },
-};
+} as const;

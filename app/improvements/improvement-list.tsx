@@ -72,6 +72,7 @@ export default function ImprovementListScreen(): ReactElement {
         items={filterImprovements(analysis.ordered, filter)}
         getKey={({ improvement }) => improvement.id}
         initialRowCount={2}
+        filter={filter}
         header={
           <Column gap="md">
             <FigureTiles summaries={summarizeTotals(analysis, formatter)} />

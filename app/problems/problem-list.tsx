@@ -64,7 +64,8 @@ export default function ProblemListScreen(): ReactElement {
       <ListBody
         items={ranked}
         getKey={({ problem }) => problem.id}
-        initialRowCount={4}
+        initialRowCount={3}
+        filter={filter}
         header={
           <Column gap="md">
             <ProblemFilters snapshot={snapshot} filter={filter} />

@@ -1,9 +1,11 @@
-import type { ReactElement } from 'react';
-import { StyleSheet, Text, type TextProps } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, type TextProps } from 'react-native';
+import { Text } from 'react-native-paper';
 
 import { colors, type TextVariant, typography } from '../theme';
 
 interface AppTextProps extends TextProps {
+  children: ReactNode;
   variant?: TextVariant;
   color?: string;
   isCentered?: boolean;

@@ -1,70 +1,36 @@
-import { type ReactElement, type Ref, useState } from 'react';
-import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import type { ReactElement, Ref } from 'react';
+import { StyleSheet, type TextInput as NativeTextInput } from 'react-native';
+import { TextInput, type TextInputProps } from 'react-native-paper';
 
-import { colors, radii, spacing, typography } from '../theme';
+import { colors, INPUT_HEIGHT, radii, spacing } from '../theme';
 import { MAX_FONT_SCALE } from './AppText';
 
-interface InputProps extends Omit<TextInputProps, 'onFocus' | 'onBlur'> {
-  /** The accessible name. */
+export interface InputProps extends Omit<TextInputProps, 'label' | 'error' | 'ref'> {
+  /** The accessible name. The visible label belongs to the enclosing Field. */
   label: string;
   hasError?: boolean;
-  onFocus?: () => void;
-  ref?: Ref<TextInput>;
+  ref?: Ref<NativeTextInput>;
 }
 
-export function Input({
-  label,
-  hasError,
-  onFocus,
-  style,
-  ...inputProps
-}: InputProps): ReactElement {
-  const [isFocused, setIsFocused] = useState(false);
-
-  function handleFocus(): void {
-    setIsFocused(true);
-    onFocus?.();
-  }
-
+export function Input({ label, hasError, style, ...inputProps }: InputProps): ReactElement {
   return (
     <TextInput
+      mode="outlined"
       aria-label={label}
+      error={hasError}
       keyboardAppearance="dark"
       maxFontSizeMultiplier={MAX_FONT_SCALE}
-      placeholderTextColor={colors.textMuted}
-      selectionColor={colors.violet}
-      onFocus={handleFocus}
-      onBlur={() => setIsFocused(false)}
-      style={[
-        inputStyles.box,
-        inputStyles.text,
-        inputProps.multiline && inputStyles.multiline,
-        isFocused && inputStyles.focused,
-        hasError && inputStyles.invalid,
-        style,
-      ]}
+      style={[styles.input, style]}
+      outlineStyle={styles.outline}
+      contentStyle={inputProps.multiline ? styles.multiline : styles.singleLine}
       {...inputProps}
     />
   );
 }
 
-export const inputStyles = StyleSheet.create({
-  box: {
-    minHeight: 52,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
-    borderRadius: radii.medium,
-    borderWidth: 1,
-    borderColor: colors.controlBorder,
-    backgroundColor: colors.input,
-  },
-  text: { color: colors.text, fontSize: typography.body.fontSize },
-  multiline: { minHeight: 96, maxHeight: 180, textAlignVertical: 'top' },
-  focused: {
-    borderColor: colors.violetLight,
-    outlineColor: colors.violetLight,
-    outlineStyle: 'solid',
-    outlineWidth: 1,
-  },
-  invalid: { borderColor: colors.danger, outlineColor: colors.danger },
+const styles = StyleSheet.create({
+  input: { backgroundColor: colors.input },
+  outline: { borderRadius: radii.medium },
+  singleLine: { height: 'auto', minHeight: INPUT_HEIGHT, minWidth: 0 },
+  multiline: { minHeight: 96, maxHeight: 180, paddingTop: spacing.md, paddingBottom: spacing.md },
 });

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useDeferredValue } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
 import { spacing } from '../theme';
@@ -9,6 +9,8 @@ interface ListBodyProps<Item> {
   renderItem: (item: Item) => ReactElement;
   /** The number of rows in the first render. More are added as the list measures itself. */
   initialRowCount: number;
+  /** When this changes, the first rows are drawn before the rest of the window is. */
+  filter?: unknown;
   header?: ReactElement;
   footer?: ReactElement;
   emptyState?: ReactElement;
@@ -23,13 +25,15 @@ export function ListBody<Item>({
   getKey,
   renderItem,
   initialRowCount,
+  filter,
   header,
   footer,
   emptyState,
 }: ListBodyProps<Item>): ReactElement {
+  const isFilterChanging = useDeferredValue(filter) !== filter;
   return (
     <FlatList
-      data={items}
+      data={isFilterChanging ? items.slice(0, initialRowCount) : items}
       keyExtractor={getKey}
       renderItem={({ item }) => renderItem(item)}
       initialNumToRender={initialRowCount}

@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { colors, spacing } from '../theme';
+import { colors, INPUT_HEIGHT, radii, spacing } from '../theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
-import { inputStyles } from './Input';
 import { Touchable } from './Touchable';
 
 interface PickerButtonProps {
@@ -27,7 +26,7 @@ export function PickerButton({
     <Touchable
       aria-label={`${fieldLabel}: ${text}`}
       onPress={onPress}
-      style={[inputStyles.box, styles.button, hasError && inputStyles.invalid]}
+      style={[styles.button, hasError && styles.invalid]}
     >
       <AppText style={styles.text}>{text}</AppText>
       <Icon name={icon} color={colors.violetLight} />
@@ -36,6 +35,18 @@ export function PickerButton({
 }
 
 const styles = StyleSheet.create({
-  button: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  button: {
+    minHeight: INPUT_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    borderRadius: radii.medium,
+    borderWidth: 1,
+    borderColor: colors.controlBorder,
+    backgroundColor: colors.input,
+  },
+  invalid: { borderColor: colors.danger },
   text: { flex: 1 },
 });

@@ -1,19 +1,19 @@
 import { type ReactElement, useRef } from 'react';
-import type { TextInput, TextInputProps } from 'react-native';
+import type { TextInput } from 'react-native';
 
 import { Field, type FieldProps } from './Field';
-import { Input } from './Input';
+import { Input, type InputProps } from './Input';
 
 interface TextFieldProps extends FieldProps<string> {
   inputProps?: Pick<
-    TextInputProps,
+    InputProps,
     'autoFocus' | 'autoCapitalize' | 'autoCorrect' | 'inputMode' | 'multiline' | 'placeholder'
   >;
   /** Called by the keyboard's Next key. */
   onNext?: () => void;
 }
 
-function getNextKeyProps(onNext: () => void, isMultiline: boolean): TextInputProps {
+function getNextKeyProps(onNext: () => void, isMultiline: boolean): Partial<InputProps> {
   return {
     returnKeyType: 'next',
     onSubmitEditing: onNext,

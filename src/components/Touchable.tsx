@@ -19,7 +19,7 @@ interface TouchableProps extends AccessibilityProps {
   style?: StyleProp<ViewStyle>;
 }
 
-/** The base of every control. */
+/** The base of every control. Paper's TouchableRipple would highlight behind a gradient on iOS. */
 export function Touchable({
   role = 'button',
   onPress,

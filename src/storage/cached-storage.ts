@@ -70,7 +70,7 @@ function createWriteThroughTransaction(
  * it always equals the database, provided that nothing else writes to `storage`.
  */
 export async function createCachedStorage(storage: Storage): Promise<CachedStorage> {
-  let committedSnapshot = await readSnapshot(storage);
+  let committedSnapshot = await storage.runTransaction(readSnapshot);
   const reader = createSnapshotReader(() => committedSnapshot);
   const listeners = new Set<() => void>();
   const enqueue = createSerialQueue();

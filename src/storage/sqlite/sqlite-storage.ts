@@ -5,6 +5,14 @@ import type { SqlConnection } from './connection';
 import { migrateDatabase } from './migrations';
 import { buildDeleteSql, buildGetSql, buildListSql, buildUpsertSql } from './statements';
 
+const CONNECTION_PRAGMAS = `
+  PRAGMA foreign_keys = ON;
+  -- Overwrites deleted content with zeros, so that erased text does not stay in the file.
+  PRAGMA secure_delete = ON;
+  -- 32 MiB, so that an import does not spill pages to disk before it commits.
+  PRAGMA cache_size = -32768;
+  PRAGMA temp_store = MEMORY;`;
+
 function createTransaction(connection: SqlConnection): Transaction {
   async function selectRows<Table extends TableName>(
     sql: string,
@@ -34,8 +42,7 @@ function createTransaction(connection: SqlConnection): Transaction {
 export async function openSqliteStorage(connection: SqlConnection): Promise<Storage> {
   try {
     await migrateDatabase(connection);
-    // secure_delete overwrites deleted content with zeros, so erased text does not stay in the file.
-    await connection.execAsync('PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON;');
+    await connection.execAsync(CONNECTION_PRAGMAS);
   } catch (error) {
     await connection.closeAsync();
     throw error;
