@@ -2,10 +2,12 @@ import { type ReactElement, useCallback } from 'react';
 
 import { AuditProgress } from '../../src/components/AuditProgress';
 import { Button, ButtonRow } from '../../src/components/Button';
+import { Deferred } from '../../src/components/Deferred';
 import { DeletedRecordPage } from '../../src/components/DeletedRecordPage';
 import { KindRow } from '../../src/components/KindRow';
-import { ListBody } from '../../src/components/ListBody';
+import { Column } from '../../src/components/Layout';
 import { Page } from '../../src/components/Page';
+import { ScrollBody } from '../../src/components/ScrollBody';
 import { useAuditActions } from '../../src/hooks/useAuditActions';
 import { useFormatter } from '../../src/hooks/useFormatter';
 import { useSnapshot } from '../../src/hooks/useSnapshot';
@@ -14,6 +16,8 @@ import type { KindCode } from '../../src/lib/model';
 import { NO_PROBLEM_FILTER } from '../../src/lib/problem-filter';
 import { updateProblemFilter } from '../../src/store/filters';
 import { useAppNavigation, useRouteParams } from '../routes';
+
+const FIRST_PAINT_ROW_COUNT = 6;
 
 export default function ConversationListScreen(): ReactElement {
   const navigation = useAppNavigation();
@@ -37,6 +41,16 @@ export default function ConversationListScreen(): ReactElement {
     navigation.navigate('ProblemList');
   }
 
+  const kindRows = progress.map(({ kind, status }) => (
+    <KindRow
+      key={kind.code}
+      kind={kind}
+      status={status}
+      problemCount={problems.filter(({ kindCode }) => kindCode === kind.code).length}
+      formatter={formatter}
+      onOpen={handleOpenKind}
+    />
+  ));
   const completeFooter = (
     <ButtonRow>
       <Button label="Reopen audit" variant="outlined" flexGrow={1} onPress={actions.reopenAudit} />
@@ -69,29 +83,21 @@ export default function ConversationListScreen(): ReactElement {
       }}
       footer={summary.audit.status === 'complete' ? completeFooter : draftFooter}
     >
-      <ListBody
-        items={progress}
-        getKey={({ kind }) => kind.code}
-        initialRowCount={6}
-        header={<AuditProgress summary={summary} formatter={formatter} />}
-        footer={
-          <Button
-            label="Delete audit"
-            icon="trash-outline"
-            variant="dangerText"
-            onPress={() => actions.requestDeletion(navigation.goBack)}
-          />
-        }
-        renderItem={({ kind, status }) => (
-          <KindRow
-            kind={kind}
-            status={status}
-            problemCount={problems.filter(({ kindCode }) => kindCode === kind.code).length}
-            formatter={formatter}
-            onOpen={handleOpenKind}
-          />
-        )}
-      />
+      <ScrollBody>
+        <AuditProgress summary={summary} formatter={formatter} />
+        <Column gap="md">
+          {kindRows.slice(0, FIRST_PAINT_ROW_COUNT)}
+          <Deferred>
+            {kindRows.slice(FIRST_PAINT_ROW_COUNT)}
+            <Button
+              label="Delete audit"
+              icon="trash-outline"
+              variant="dangerText"
+              onPress={() => actions.requestDeletion(navigation.goBack)}
+            />
+          </Deferred>
+        </Column>
+      </ScrollBody>
     </Page>
   );
 }

@@ -11,7 +11,7 @@ import { getAudit, getKind } from '../../src/lib/snapshot';
 import { getConversationKey } from '../../src/storage/storage';
 import { getPendingDraft } from '../../src/store/drafts';
 import { useAppNavigation, useRouteParams } from '../routes';
-import { SavedProblems } from './saved-problems';
+import { ConversationSummary } from './conversation-summary';
 import { ScriptSteps } from './script-steps';
 
 /** A pending draft is newer than the one in the database. */
@@ -50,14 +50,15 @@ function KindConversation({ auditId, kindCode }: ConversationId): ReactElement {
   const commonProps = {
     audit: getAudit(snapshot, auditId),
     kind: getKind(snapshot, kindCode),
+    problems,
     onMoveOn: handleMoveOn,
   };
 
   if (problems.length > 0 && !isAddingProblem) {
     return (
-      <SavedProblems
+      <ConversationSummary
         {...commonProps}
-        problems={problems}
+
         nextKind={nextKind}
         onAddProblem={() => setIsAddingProblem(true)}
       />
@@ -68,7 +69,7 @@ function KindConversation({ auditId, kindCode }: ConversationId): ReactElement {
       key={formKey}
       {...commonProps}
       draftState={draftState}
-      hasSavedProblems={problems.length > 0}
+
       onDraftEnded={handleDraftEnded}
     />
   );

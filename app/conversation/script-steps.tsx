@@ -13,17 +13,18 @@ import { ScrollBody } from '../../src/components/ScrollBody';
 import { useConversationActions } from '../../src/hooks/useConversationActions';
 import { useDraftAutosave } from '../../src/hooks/useDraftAutosave';
 import { useScriptForm } from '../../src/hooks/useScriptForm';
-import type { Audit, DraftState, FrictionKind } from '../../src/lib/model';
+import type { Audit, DraftState, FrictionKind, Problem } from '../../src/lib/model';
 import { spacing } from '../../src/theme';
 import { useAppNavigation } from '../routes';
 import { AnswerReview } from './answer-review';
+import { SavedProblemList } from './saved-problem-list';
 
 interface ScriptStepsProps {
   audit: Audit;
   kind: FrictionKind;
   /** Read once, on mount. */
   draftState: DraftState | undefined;
-  hasSavedProblems: boolean;
+  problems: readonly Problem[];
   onDraftEnded: () => void;
   onMoveOn: () => void;
 }
@@ -32,7 +33,7 @@ export function ScriptSteps({
   audit,
   kind,
   draftState,
-  hasSavedProblems,
+  problems,
   onDraftEnded,
   onMoveOn,
 }: ScriptStepsProps): ReactElement {
@@ -46,6 +47,7 @@ export function ScriptSteps({
   );
   const actions = useConversationActions({ conversationId, autosave, onDraftEnded, onMoveOn });
   const step = steps[stepIndex];
+  const hasSavedProblems = problems.length > 0;
   const isFirstStep = stepIndex === 0;
 
   const secondaryButton = isFirstStep
@@ -93,6 +95,7 @@ export function ScriptSteps({
         {isFirstStep && audit.status === 'complete' && (
           <Notice message="This audit is finished. Adding a problem reopens it." />
         )}
+        {isFirstStep && hasSavedProblems && <SavedProblemList problems={problems} />}
         {!isFirstStep && (
           <Button label="Discard draft" variant="text" onPress={actions.requestDiscard} />
         )}

@@ -20,6 +20,8 @@ interface CalendarDialogProps {
 /** The calendar is in English, like the rest of the interface. */
 const CALENDAR_LOCALE = 'en';
 const CALENDAR_HEIGHT = 400;
+/** Seven of the calendar's 46-point days, plus the dialog's border. */
+const CALENDAR_WIDTH = 324;
 
 registerTranslation(CALENDAR_LOCALE, en);
 
@@ -39,6 +41,7 @@ export function CalendarDialog({
   return (
     <Dialog
       title={title}
+      minWidth={CALENDAR_WIDTH}
       onDismiss={onClose}
       actions={<Button label="Cancel" variant="outlined" onPress={onClose} />}
     >

@@ -18,12 +18,20 @@ interface DialogProps extends PropsWithChildren {
   /** Called by the backdrop and by Android's back button. Omit it to block both. */
   onDismiss?: () => void;
   actions?: ReactNode;
+  /** On a narrow phone, the dialog gives up its side margins to reach this width. */
+  minWidth?: number;
 }
 
 const MAX_DIALOG_WIDTH = 420;
 
 /** A centred dialog, open for as long as it is mounted. */
-export function Dialog({ title, onDismiss, actions, children }: DialogProps): ReactElement {
+export function Dialog({
+  title,
+  onDismiss,
+  actions,
+  minWidth = 0,
+  children,
+}: DialogProps): ReactElement {
   const { isCoveredByAnotherDialog } = useDialogRegistration();
   const windowSize = useWindowDimensions();
   const insets = useSafeAreaInsets();
@@ -32,6 +40,7 @@ export function Dialog({ title, onDismiss, actions, children }: DialogProps): Re
   // Percentages do not work here: on iOS, Paper puts the content in two nested, unsized views.
   const size = {
     width: Math.min(windowSize.width - 2 * spacing.md, MAX_DIALOG_WIDTH),
+    minWidth: Math.min(windowSize.width, minWidth),
     maxHeight: availableHeight - insets.top - insets.bottom - 2 * spacing.md,
   };
 

@@ -40,6 +40,7 @@ export function HistoryRow({
         </AppText>
         <Row isWrapping style={styles.details}>
           <AppText variant="label">{date}</AppText>
+          {isEffective && entry.figure === 'current' && <Badge label="Current" tone="warning" />}
           {isRevised && <Badge label="Since revised" tone="neutral" />}
           {isBelowConfirmed && <Badge label="Below confirmed" tone="danger" />}
         </Row>

@@ -12,7 +12,6 @@ interface ListBodyProps<Item> {
   /** When this changes, the first rows are drawn before the rest of the window is. */
   filter?: unknown;
   header?: ReactElement;
-  footer?: ReactElement;
   emptyState?: ReactElement;
 }
 
@@ -27,7 +26,6 @@ export function ListBody<Item>({
   initialRowCount,
   filter,
   header,
-  footer,
   emptyState,
 }: ListBodyProps<Item>): ReactElement {
   const isFilterChanging = useDeferredValue(filter) !== filter;
@@ -40,7 +38,6 @@ export function ListBody<Item>({
       maxToRenderPerBatch={initialRowCount}
       windowSize={WINDOW_SIZE}
       ListHeaderComponent={header}
-      ListFooterComponent={footer}
       ListEmptyComponent={emptyState}
       contentContainerStyle={styles.content}
     />

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { describeRoleAndDate } from '../lib/audits';
 import { PAIR_STATE_LABELS, type PairReview } from '../lib/duplicates/review';
 import { getAnnualHours } from '../lib/figures';
 import type { Formatter } from '../lib/formatter';
@@ -41,7 +40,12 @@ export function PairCard({
               <AppText variant="detail" numberOfLines={3}>
                 {audit.title}
               </AppText>
-              <AppText variant="label">{describeRoleAndDate(audit, formatter)}</AppText>
+              {audit.respondentRole !== null && (
+                <AppText variant="label" numberOfLines={3}>
+                  {audit.respondentRole}
+                </AppText>
+              )}
+              <AppText variant="label">{formatter.formatDay(audit.date)}</AppText>
             </View>
             <View>
               <AppText variant="label">Annual hours</AppText>

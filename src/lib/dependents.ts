@@ -46,8 +46,9 @@ function describeIfAny(count: number, noun: string, formatter: Formatter): strin
 export function describeProblemDependents(rows: ProblemRows, formatter: Formatter): string[] {
   const improvementItems = rows.improvements.map(({ id, description }) => {
     const entries = rows.improvementEntries.filter(({ improvementId }) => improvementId === id);
-    const entryCount = formatEntryCount(entries.length, formatter);
-    return `The improvement ${quoteText(description)}, with ${entryCount}`;
+    const history =
+      entries.length > 0 ? `, with ${formatEntryCount(entries.length, formatter)}` : '';
+    return `The improvement ${quoteText(description)}${history}`;
   });
   return [
     ...describeIfAny(rows.duplicatePairs.length, 'duplicate pair', formatter),

@@ -84,7 +84,8 @@ export function describeAnswer(
     }
     case 'frequency':
       if (problem.freqCount === null || problem.freqUnit === null) return DONT_KNOW;
-      return `${describeQuantity(problem.freqCount, 'time', 'times', formatter)} a ${problem.freqUnit}`;
+      if (problem.freqCount === '1') return `Once a ${problem.freqUnit}`;
+      return `${formatter.formatExact(problem.freqCount)} times a ${problem.freqUnit}`;
     case 'minutes':
       return describeQuantity(problem.minutesEach, 'minute', 'minutes', formatter);
     case 'people': {

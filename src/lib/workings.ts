@@ -54,7 +54,7 @@ const OCCURRENCE_EXPLANATIONS: Record<FrequencyUnit, string> = {
   year: 'as entered',
 };
 
-const EXACT_FORM_NOTE = 'Minutes are used because the rounded hours would give a different result.';
+const EXACT_FORM_NOTE = 'Rounded hours would change the result.';
 
 function createKnownLine(equation: string, explanation: string): LineContent {
   return { equation, explanation, missingFields: [] };

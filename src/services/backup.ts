@@ -5,7 +5,7 @@ import { buildFileName } from '../lib/file-names';
 import { createFormatter } from '../lib/formatter';
 import { getCompany } from '../lib/snapshot';
 import { readSnapshot } from '../storage/storage';
-import { type Instant, toLocalDay } from '../utils/dates';
+import { getNextInstant, type Instant, toLocalDay } from '../utils/dates';
 import { deleteUserRows } from './company';
 import { refreshDuplicatePairs } from './duplicates';
 import { loadValidation } from './load-validation';
@@ -19,8 +19,12 @@ export interface ExportResult {
 /** Does not set `lastBackupAt`. Call recordBackupTime once the user confirms that the file is safe. */
 export async function exportBackup(services: Services): Promise<ExportResult> {
   const now = services.getNow();
-  const exportedAt = now.toISOString();
   const snapshot = await readSnapshot(services.storage);
+  // A problem's createdAt can be ahead of the clock. It must not appear newer than its own backup.
+  const exportedAt = getNextInstant(
+    now,
+    snapshot.problems.map(({ createdAt }) => createdAt),
+  );
   const shareResult = await services.files.shareFile({
     name: buildFileName('backup', getCompany(snapshot).name, toLocalDay(now), 'json'),
     type: 'json',

@@ -16,12 +16,20 @@ export function getBackupWarning(
   formatter: Formatter,
 ): string | null {
   const { lastBackupAt, createdAt } = getCompany(snapshot);
-  if (lastBackupAt === null && snapshot.problems.length > 0) {
-    return 'Not backed up yet. This phone holds the only copy.';
-  }
   const ageInDays = countDaysBetween(toLocalDay(new Date(lastBackupAt ?? createdAt)), today);
-  if (ageInDays < BACKUP_WARNING_AGE_IN_DAYS) return null;
-  return `No backup for ${formatter.formatCount(ageInDays, 'day')}. Anything newer is only on this phone.`;
+  const newProblemCount = snapshot.problems.filter(
+    (problem) => lastBackupAt === null || problem.createdAt > lastBackupAt,
+  ).length;
+
+  const sentences: string[] = [];
+  if (ageInDays >= BACKUP_WARNING_AGE_IN_DAYS) {
+    sentences.push(`No backup for ${formatter.formatCount(ageInDays, 'day')}.`);
+  }
+  if (newProblemCount > 0) {
+    const subject = formatter.formatCount(newProblemCount, 'problem has', 'problems have');
+    sentences.push(`${subject} never been backed up.`);
+  }
+  return sentences.length > 0 ? sentences.join(' ') : null;
 }
 
 /** Lists the row counts that an import or an erase affects. */

@@ -123,7 +123,8 @@ export function describeNextCheck(
 
 export function describeEntry({ figure, hours }: ImprovementEntry, formatter: Formatter): string {
   const value = hours === null ? DONT_KNOW : formatter.formatExactHours(hours);
-  return `${FIGURE_LABELS[figure]}: ${value}`;
+  // Only one check is the current figure, so the others must not be labelled "Current".
+  return `${figure === 'current' ? 'Check' : FIGURE_LABELS[figure]}: ${value}`;
 }
 
 /** Returns the history, newest first. */

@@ -27,7 +27,8 @@ const MAX_ID_LENGTH = 200;
 const STORED_DECIMAL = new RegExp(
   `^-?\\d{1,${MAX_INTEGER_DIGITS}}(\\.\\d{1,${MAX_FRACTION_DIGITS}})?$`,
 );
-const UTC_INSTANT = /^(\d{4}-\d{2}-\d{2})T([01]\d|2[0-3]):[0-5]\d:[0-5]\d(\.\d{1,9})?(Z|\+00:00)$/;
+/** Captures the day, the time and the UTC offset. A time with no offset is ambiguous. */
+const INSTANT = /^(\d{4}-\d{2}-\d{2})[T ](\d{2}:\d{2}:\d{2}(?:\.\d+)?)(Z|[+-]\d{2}:\d{2})$/;
 
 function createDecimalSchema(rule: NumberRule): Joi.Schema {
   return Joi.any()
@@ -58,9 +59,9 @@ const idSchema = Joi.string()
   .custom((id: string, helpers) => (sanitizeText(id) === id ? id : helpers.error('any.invalid')));
 
 const instantSchema = Joi.any().custom((value: unknown, helpers) => {
-  if (typeof value === 'string' && isValidDay(UTC_INSTANT.exec(value)?.[1] ?? '')) {
-    return new Date(value).toISOString();
-  }
+  const [, day = '', time, offset] = (typeof value === 'string' && INSTANT.exec(value)) || [];
+  const epochMs = Date.parse(`${day}T${time}${offset}`);
+  if (isValidDay(day) && !Number.isNaN(epochMs)) return new Date(epochMs).toISOString();
   throw new UserFacingError(
     `${helpers.state.path?.at(-1)} must be a time in UTC, such as 2026-01-31T09:00:00.000Z`,
   );

@@ -115,9 +115,8 @@ export async function migrateDatabase(connection: SqlConnection): Promise<void> 
     );
   }
   if (storedVersion === 0) {
-    // Both must precede the first table. Large pages speed up reading whole tables, and auto_vacuum
-    // truncates free pages at each commit.
-    await connection.execAsync('PRAGMA page_size = 32768; PRAGMA auto_vacuum = FULL;');
+    // Truncates free pages at each commit. It takes effect only before the first table is created.
+    await connection.execAsync('PRAGMA auto_vacuum = FULL');
   }
   for (const [fromVersion, script] of MIGRATIONS.entries()) {
     if (fromVersion < storedVersion) continue;

@@ -1,26 +1,18 @@
 import type { ReactElement } from 'react';
 
-import { AppText } from '../../src/components/AppText';
 import { Button } from '../../src/components/Button';
-import { Card } from '../../src/components/Card';
-import { EditableRow } from '../../src/components/EditableRow';
 import { KIND_PRESENTATION } from '../../src/components/kind-presentation';
 import { Page } from '../../src/components/Page';
-import { PagedItems } from '../../src/components/PagedItems';
 import { QuestionPrompt } from '../../src/components/QuestionPrompt';
 import { ScrollBody } from '../../src/components/ScrollBody';
 import { useAction } from '../../src/hooks/useAction';
 import { useFormatter } from '../../src/hooks/useFormatter';
-import { useProblemActions } from '../../src/hooks/useProblemActions';
-import { useSnapshot } from '../../src/hooks/useSnapshot';
-import { getFigures } from '../../src/lib/figures';
 import type { Audit, FrictionKind, Problem } from '../../src/lib/model';
-import { describeAnnualHours } from '../../src/lib/problem-summaries';
-import { getCompany } from '../../src/lib/snapshot';
 import { completeConversation, skipConversation } from '../../src/services/conversations';
 import { useAppNavigation } from '../routes';
+import { SavedProblemList } from './saved-problem-list';
 
-interface SavedProblemsProps {
+interface ConversationSummaryProps {
   audit: Audit;
   kind: FrictionKind;
   problems: readonly Problem[];
@@ -29,19 +21,17 @@ interface SavedProblemsProps {
   onMoveOn: () => void;
 }
 
-export function SavedProblems({
+export function ConversationSummary({
   audit,
   kind,
   problems,
   nextKind,
   onAddProblem,
   onMoveOn,
-}: SavedProblemsProps): ReactElement {
+}: ConversationSummaryProps): ReactElement {
   const navigation = useAppNavigation();
-  const company = getCompany(useSnapshot());
   const formatter = useFormatter();
   const runAction = useAction();
-  const { requestDeletion } = useProblemActions();
 
   function handleMoveOn(saveStatus: typeof completeConversation): Promise<void> {
     return runAction(async (services) => {
@@ -72,24 +62,7 @@ export function SavedProblems({
           hint="Each separate problem gets its own figures."
         />
         <Button label="Add another problem" icon="add" variant="outlined" onPress={onAddProblem} />
-        <PagedItems
-          items={problems}
-          renderItem={(problem) => (
-            <Card key={problem.id}>
-              <EditableRow
-                editLabel={`Edit ${problem.title}`}
-                deleteLabel={`Delete ${problem.title}`}
-                onEdit={() => navigation.navigate('ProblemEdit', { problemId: problem.id })}
-                onDelete={() => requestDeletion(problem)}
-              >
-                <AppText variant="strong">{problem.title}</AppText>
-                <AppText variant="detail">
-                  {describeAnnualHours(getFigures(problem, company), formatter)}
-                </AppText>
-              </EditableRow>
-            </Card>
-          )}
-        />
+        <SavedProblemList problems={problems} />
       </ScrollBody>
     </Page>
   );
