@@ -41,8 +41,13 @@ export default function ProblemEditScreen(): ReactElement {
 
   const { setFocus } = form;
   useEffect(() => {
-    if (focusedField) setFocus(focusedField);
-  }, [setFocus, focusedField]);
+    if (!focusedField) return;
+    setFocus(focusedField);
+    // A native screen that is not attached yet can ignore the first request.
+    return navigation.addListener('transitionEnd', ({ data }) => {
+      if (!data.closing) setFocus(focusedField);
+    });
+  }, [navigation, setFocus, focusedField]);
 
   const handleSave = form.handleSubmit((input) =>
     runAction(async (services) => {

@@ -69,7 +69,6 @@ export default function EraseDataScreen(): ReactElement {
         <Notice
           tone="warning"
           message={`${describeLastBackup(company, formatter)}. Export one first if you may want this data again.`}
-          onPress={() => navigation.navigate('ReportsBackup')}
         />
         <FormProvider {...form}>
           <TextField

@@ -19,6 +19,8 @@ interface CalendarDialogProps {
 
 /** The calendar is in English, like the rest of the interface. */
 const CALENDAR_LOCALE = 'en';
+/** The number of years that the year picker lists on each side of the selected one. */
+const YEAR_RANGE = 5;
 const CALENDAR_HEIGHT = 400;
 /** Seven of the calendar's 46-point days, plus the dialog's border. */
 const CALENDAR_WIDTH = 324;
@@ -33,6 +35,8 @@ export function CalendarDialog({
   onSelect,
   onClose,
 }: CalendarDialogProps): ReactElement {
+  const selectedDate = toLocalDate(selectedDay);
+
   function handleChange({ date }: { date: Date | undefined }): void {
     if (date) onSelect(toLocalDay(date));
     onClose();
@@ -51,7 +55,9 @@ export function CalendarDialog({
             mode="single"
             locale={CALENDAR_LOCALE}
             startWeekOnMonday
-            date={toLocalDate(selectedDay)}
+            date={selectedDate}
+            startYear={selectedDate.getFullYear() - YEAR_RANGE}
+            endYear={selectedDate.getFullYear() + YEAR_RANGE}
             validRange={{
               startDate: minDay ? toLocalDate(minDay) : undefined,
               endDate: maxDay ? toLocalDate(maxDay) : undefined,

@@ -6,7 +6,7 @@ import {
   useImperativeHandle,
 } from 'react';
 import { useController } from 'react-hook-form';
-import { StyleSheet, type TextInput, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, type TextInput, View } from 'react-native';
 
 import { colors, spacing } from '../theme';
 import { capitalizeText } from '../utils/text';
@@ -68,9 +68,11 @@ export function Field<Value>({
     },
   }));
 
-  // An error makes the field taller, which can push the message behind the keyboard.
   useEffect(() => {
-    if (errorMessage && inputRef?.current?.isFocused()) scrollToTarget();
+    if (!errorMessage) return;
+    AccessibilityInfo.announceForAccessibility(errorMessage);
+    // An error makes the field taller, which can push the message behind the keyboard.
+    if (inputRef?.current?.isFocused()) scrollToTarget();
   }, [errorMessage, inputRef, scrollToTarget]);
 
   return (
@@ -87,7 +89,7 @@ export function Field<Value>({
         onFocus: scrollToTarget,
       })}
       {errorMessage ? (
-        <AppText role="alert" aria-live="polite" variant="detailStrong" color={colors.danger}>
+        <AppText role="alert" variant="detailStrong" color={colors.danger}>
           {capitalizeText(errorMessage)}
         </AppText>
       ) : null}

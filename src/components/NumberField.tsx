@@ -1,5 +1,5 @@
 import { type ReactElement, type ReactNode, useRef } from 'react';
-import { StyleSheet, type TextInput } from 'react-native';
+import { StyleSheet, type TextInput, View } from 'react-native';
 
 import type { NumberInput } from '../lib/model';
 import { typography } from '../theme';
@@ -32,21 +32,24 @@ export function NumberField({
       renderControl={({ value, onChange, ...control }) => (
         <>
           <Row isWrapping>
-            <Input
-              {...control}
-              ref={inputRef}
-              label={fieldProps.label}
-              value={value ?? ''}
-              placeholder={value === null ? 'unknown' : undefined}
-              onChangeText={onChange}
-              autoFocus={autoFocus}
-              inputMode={isInteger ? 'numeric' : 'decimal'}
-              // The iOS number pad has no return key. With returnKeyType, React Native adds one.
-              returnKeyType={onNext ? 'next' : 'done'}
-              submitBehavior={onNext ? 'submit' : 'blurAndSubmit'}
-              onSubmitEditing={onNext}
-              style={[styles.input, value !== null && styles.number]}
-            />
+            {/* Without this wrapper, Yoga stretches Paper's input over both lines of a wrapped row. */}
+            <View style={styles.input}>
+              <Input
+                {...control}
+                ref={inputRef}
+                label={fieldProps.label}
+                value={value ?? ''}
+                placeholder={value === null ? 'unknown' : undefined}
+                onChangeText={onChange}
+                autoFocus={autoFocus}
+                inputMode={isInteger ? 'numeric' : 'decimal'}
+                // The iOS number pad has no return key. With returnKeyType, React Native adds one.
+                returnKeyType={onNext ? 'next' : 'done'}
+                submitBehavior={onNext ? 'submit' : 'blurAndSubmit'}
+                onSubmitEditing={onNext}
+                style={value !== null && styles.number}
+              />
+            </View>
             <DontKnowChip fieldLabel={fieldProps.label} value={value} onChange={onChange} />
           </Row>
           {children}

@@ -4,10 +4,10 @@ import { useServices } from '../context/ServicesContext';
 import { useToast } from '../context/ToastContext';
 import type { Services } from '../services/services';
 
-export type Action = (services: Services) => Promise<unknown>;
-export type RunAction = (action: Action, failureMessage?: string) => Promise<void>;
+type Action = (services: Services) => Promise<unknown>;
+type RunAction = (action: Action, failureMessage?: string) => Promise<void>;
 
-export const WRITE_FAILURE_MESSAGE = 'That could not be saved, and nothing was changed. Try again.';
+const WRITE_FAILURE_MESSAGE = 'That could not be saved, and nothing was changed. Try again.';
 
 /**
  * Returns a function that runs a user action and shows an error toast if it rejects.

@@ -8,12 +8,7 @@ import {
   KIND_CODES,
   type KindCode,
 } from '../lib/model';
-import {
-  deleteInDependencyOrder,
-  readSnapshot,
-  type Transaction,
-  updateRow,
-} from '../storage/storage';
+import { deleteInDependencyOrder, type Transaction, updateRow } from '../storage/storage';
 import type { Services } from './services';
 
 function createConversations(
@@ -62,7 +57,7 @@ export function reopenAudit(services: Services, auditId: string): Promise<void> 
 /** Returns the reasons for refusing. The audit is complete if and only if the list is empty. */
 export function finishAudit(services: Services, auditId: string): Promise<string[]> {
   return services.storage.runTransaction(async (transaction) => {
-    const progress = listKindProgress(await readSnapshot(transaction), auditId);
+    const progress = listKindProgress(await transaction.readSnapshot(), auditId);
     const refusalReasons = describeUnfinishedKinds(progress);
     if (refusalReasons.length === 0) {
       await updateAuditRow(services, transaction, auditId, { status: 'complete' });
@@ -74,7 +69,7 @@ export function finishAudit(services: Services, auditId: string): Promise<string
 /** Skips the kinds that are not started. Kinds in progress are unchanged. */
 export function skipRemainingKinds(services: Services, auditId: string): Promise<void> {
   return services.storage.runTransaction(async (transaction) => {
-    const kindCodes = listKindProgress(await readSnapshot(transaction), auditId)
+    const kindCodes = listKindProgress(await transaction.readSnapshot(), auditId)
       .filter(({ status }) => status === 'not_started')
       .map(({ kind }) => kind.code);
     await transaction.saveRows('conversations', createConversations(auditId, kindCodes, 'skipped'));
@@ -83,7 +78,7 @@ export function skipRemainingKinds(services: Services, auditId: string): Promise
 
 export function deleteAudit(services: Services, auditId: string): Promise<void> {
   return services.storage.runTransaction(async (transaction) => {
-    const snapshot = await readSnapshot(transaction);
+    const snapshot = await transaction.readSnapshot();
     await deleteInDependencyOrder(transaction, findAuditRows(snapshot, auditId));
   });
 }

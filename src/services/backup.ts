@@ -4,7 +4,6 @@ import { UserFacingError } from '../lib/errors';
 import { buildFileName } from '../lib/file-names';
 import { createFormatter } from '../lib/formatter';
 import { getCompany } from '../lib/snapshot';
-import { readSnapshot } from '../storage/storage';
 import { getNextInstant, type Instant, toLocalDay } from '../utils/dates';
 import { deleteUserRows } from './company';
 import { refreshDuplicatePairs } from './duplicates';
@@ -19,7 +18,7 @@ export interface ExportResult {
 /** Does not set `lastBackupAt`. Call recordBackupTime once the user confirms that the file is safe. */
 export async function exportBackup(services: Services): Promise<ExportResult> {
   const now = services.getNow();
-  const snapshot = await readSnapshot(services.storage);
+  const snapshot = await services.storage.readSnapshot();
   // A problem's createdAt can be ahead of the clock. It must not appear newer than its own backup.
   const exportedAt = getNextInstant(
     now,
@@ -35,7 +34,7 @@ export async function exportBackup(services: Services): Promise<ExportResult> {
 
 export function recordBackupTime(services: Services, lastBackupAt: Instant): Promise<void> {
   return services.storage.runTransaction(async (transaction) => {
-    const company = getCompany(await readSnapshot(transaction));
+    const company = getCompany(await transaction.readSnapshot());
     await transaction.saveRows('companies', [{ ...company, lastBackupAt }]);
   });
 }

@@ -1,5 +1,5 @@
 import type { CompanyInput } from '../lib/model';
-import { deleteInDependencyOrder, readSnapshot, type Transaction } from '../storage/storage';
+import { deleteInDependencyOrder, type Transaction } from '../storage/storage';
 import { refreshDuplicatePairs } from './duplicates';
 import type { Services } from './services';
 
@@ -21,7 +21,7 @@ export function saveCompany(services: Services, input: CompanyInput): Promise<vo
 
 /** Deletes every row except the friction kinds. */
 export async function deleteUserRows(transaction: Transaction): Promise<void> {
-  const snapshot = await readSnapshot(transaction);
+  const snapshot = await transaction.readSnapshot();
   await deleteInDependencyOrder(transaction, { ...snapshot, frictionKinds: [] });
 }
 

@@ -1,7 +1,7 @@
 import { detectDuplicates } from '../lib/duplicates/detection';
 import type { PairState } from '../lib/model';
 import { getCompany } from '../lib/snapshot';
-import { getRequiredRow, readSnapshot, type Transaction } from '../storage/storage';
+import { getRequiredRow, type Transaction } from '../storage/storage';
 import type { Services } from './services';
 
 /**
@@ -13,7 +13,7 @@ export async function refreshDuplicatePairs(
   transaction: Transaction,
   changedProblemId?: string,
 ): Promise<number> {
-  const snapshot = await readSnapshot(transaction);
+  const snapshot = await transaction.readSnapshot();
   const changedIds = changedProblemId ? [changedProblemId] : snapshot.problems.map(({ id }) => id);
   const { created, updated, withdrawn } = detectDuplicates({
     problems: snapshot.problems,

@@ -1,11 +1,6 @@
 import { findProblemRows } from '../lib/dependents';
 import type { Answer, ConversationId, KindCode, ProblemInput } from '../lib/model';
-import {
-  deleteInDependencyOrder,
-  getRequiredRow,
-  readSnapshot,
-  updateRow,
-} from '../storage/storage';
+import { deleteInDependencyOrder, getRequiredRow, updateRow } from '../storage/storage';
 import { getNextInstant } from '../utils/dates';
 import { markConversationDone } from './conversations';
 import { refreshDuplicatePairs } from './duplicates';
@@ -67,7 +62,7 @@ export function updateProblem(
 export function deleteProblem(services: Services, problemId: string): Promise<void> {
   return services.storage.runTransaction(async (transaction) => {
     const problem = await getRequiredRow(transaction, 'problems', problemId);
-    const snapshot = await readSnapshot(transaction);
+    const snapshot = await transaction.readSnapshot();
     await deleteInDependencyOrder(transaction, findProblemRows(snapshot, [problem]));
   });
 }

@@ -1,9 +1,9 @@
 import type { Snapshot, TableRows } from '../lib/model';
 import { createSerialQueue } from '../utils/queue';
 import {
+  createQueuedReader,
   getRowKey,
   type Reader,
-  readSnapshot,
   type Storage,
   type TableName,
   type Transaction,
@@ -21,6 +21,7 @@ function createSnapshotReader(getSnapshot: () => Snapshot): Reader {
     getRow: async (table, key) =>
       getSnapshot()[table].find((row) => getRowKey(table, row) === key) ?? null,
     listRows: async (table) => getSnapshot()[table],
+    readSnapshot: async () => getSnapshot(),
   };
 }
 
@@ -70,14 +71,13 @@ function createWriteThroughTransaction(
  * it always equals the database, provided that nothing else writes to `storage`.
  */
 export async function createCachedStorage(storage: Storage): Promise<CachedStorage> {
-  let committedSnapshot = await storage.runTransaction(readSnapshot);
+  let committedSnapshot = await storage.readSnapshot();
   const reader = createSnapshotReader(() => committedSnapshot);
   const listeners = new Set<() => void>();
   const enqueue = createSerialQueue();
 
   return {
-    getRow: (table, key) => enqueue(() => reader.getRow(table, key)),
-    listRows: (table) => enqueue(() => reader.listRows(table)),
+    ...createQueuedReader(reader, enqueue),
     runTransaction: (work) =>
       enqueue(async () => {
         const pending = { snapshot: committedSnapshot };

@@ -1,4 +1,5 @@
 import type { ConversationId, Snapshot, TableRows } from '../lib/model';
+import type { Enqueue } from '../utils/queue';
 
 export type TableName = keyof TableRows;
 
@@ -6,6 +7,8 @@ export interface Reader {
   getRow<Table extends TableName>(table: Table, key: string): Promise<TableRows[Table] | null>;
   /** Returns rows in insertion order. */
   listRows<Table extends TableName>(table: Table): Promise<readonly TableRows[Table][]>;
+  /** Lists the rows of every table in one read. */
+  readSnapshot(): Promise<Snapshot>;
 }
 
 /** A write that would violate a foreign key rejects. Deletes do not cascade. */
@@ -49,11 +52,12 @@ export function getConversationKey(conversationId: ConversationId): string {
   return getRowKey('conversations', conversationId);
 }
 
-export async function readSnapshot(reader: Reader): Promise<Snapshot> {
-  const tables = await Promise.all(
-    TABLE_NAMES.map(async (table) => [table, await reader.listRows(table)]),
-  );
-  return Object.fromEntries(tables);
+export function createQueuedReader(reader: Reader, enqueue: Enqueue): Reader {
+  return {
+    getRow: (table, key) => enqueue(() => reader.getRow(table, key)),
+    listRows: (table) => enqueue(() => reader.listRows(table)),
+    readSnapshot: () => enqueue(() => reader.readSnapshot()),
+  };
 }
 
 export async function getRequiredRow<Table extends TableName>(

@@ -1,5 +1,5 @@
 import { getUnorderedPairKey } from '../../src/lib/duplicates/detection';
-import { getRowKey, TABLE_NAMES } from '../../src/storage/storage';
+import { createQueuedReader, getRowKey, TABLE_NAMES } from '../../src/storage/storage';
 import { createRecord } from '../../src/utils/collections';
 import { createSerialQueue } from '../../src/utils/queue';
 
@@ -35,10 +35,12 @@ function assertConstraints(tables) {
     throw new Error('Unique constraint violation: duplicatePairs');
 }
 
-function createReader(tables) {
+function createReader(getTables) {
+  const listRows = (table) => cloneValue([...getTables()[table].values()]);
   return {
-    getRow: async (table, key) => cloneValue(tables[table].get(key) ?? null),
-    listRows: async (table) => cloneValue([...tables[table].values()]),
+    getRow: async (table, key) => cloneValue(getTables()[table].get(key) ?? null),
+    listRows: async (table) => listRows(table),
+    readSnapshot: async () => createRecord(TABLE_NAMES, listRows),
   };
 }
 
@@ -57,7 +59,7 @@ export function createMemoryStorage() {
       assertConstraints(tables);
     }
     return {
-      ...createReader(tables),
+      ...createReader(() => tables),
       saveRows: async (table, rows) =>
         applyWrite(() =>
           rows.forEach((row) => tables[table].set(getRowKey(table, row), cloneValue(row))),
@@ -68,8 +70,10 @@ export function createMemoryStorage() {
   }
 
   return {
-    getRow: (table, key) => enqueue(() => createReader(committedTables).getRow(table, key)),
-    listRows: (table) => enqueue(() => createReader(committedTables).listRows(table)),
+    ...createQueuedReader(
+      createReader(() => committedTables),
+      enqueue,
+    ),
     runTransaction: (work) =>
       enqueue(async () => {
         const tables = createRecord(TABLE_NAMES, (table) => new Map(committedTables[table]));

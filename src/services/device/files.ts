@@ -21,7 +21,8 @@ async function writePdf(html: string, destination: File): Promise<void> {
   const { width, height, margin } = PDF_PAGE;
   // iOS reads `margins`. Android ignores it and reads the @page rule in the stylesheet.
   const margins = { top: margin, right: margin, bottom: margin, left: margin };
-  const { uri } = await printToFileAsync({ html, width, height, margins });
+  // Without textZoom, Android scales the document's text by the system font size.
+  const { uri } = await printToFileAsync({ html, width, height, margins, textZoom: 100 });
   await new File(uri).move(destination, { overwrite: true });
 }
 

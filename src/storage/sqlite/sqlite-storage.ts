@@ -1,6 +1,6 @@
-import type { TableRows } from '../../lib/model';
+import type { Snapshot } from '../../lib/model';
 import { createSerialQueue } from '../../utils/queue';
-import type { Storage, TableName, Transaction } from '../storage';
+import { createQueuedReader, type Storage, TABLE_NAMES, type Transaction } from '../storage';
 import type { SqlConnection } from './connection';
 import { migrateDatabase } from './migrations';
 import { buildDeleteSql, buildGetSql, buildListSql, buildUpsertSql } from './statements';
@@ -14,21 +14,24 @@ const CONNECTION_PRAGMAS = `
   PRAGMA temp_store = MEMORY;`;
 
 function createTransaction(connection: SqlConnection): Transaction {
-  async function selectRows<Table extends TableName>(
-    sql: string,
-    params: string[],
-  ): Promise<TableRows[Table][]> {
-    const result = await connection.getFirstAsync<{ json: string }>(sql, params);
-    if (result === null) throw new Error(`Aggregate query returned no row: ${sql}`);
-    return JSON.parse(result.json);
+  /** The result has only the tables that `sql` selects. */
+  async function selectTables(sql: string, params: string[]): Promise<Snapshot> {
+    const row = await connection.getFirstAsync<Record<string, string>>(sql, params);
+    if (row === null) throw new Error(`Query returned no row: ${sql}`);
+    const tables = Object.entries(row).map(([table, json]) => [table, JSON.parse(json)]);
+    return Object.fromEntries(tables);
   }
 
   return {
     async getRow(table, key) {
-      const [row] = await selectRows<typeof table>(buildGetSql(table), [key]);
-      return row ?? null;
+      const tables = await selectTables(buildGetSql(table), [key]);
+      return tables[table][0] ?? null;
     },
-    listRows: (table) => selectRows<typeof table>(buildListSql(table), []),
+    async listRows(table) {
+      const tables = await selectTables(buildListSql([table]), []);
+      return tables[table];
+    },
+    readSnapshot: () => selectTables(buildListSql(TABLE_NAMES), []),
     async saveRows(table, rows) {
       await connection.runAsync(buildUpsertSql(table), [JSON.stringify(rows)]);
     },
@@ -53,8 +56,7 @@ export async function openSqliteStorage(connection: SqlConnection): Promise<Stor
   const enqueue = createSerialQueue();
 
   return {
-    getRow: (table, key) => enqueue(() => transaction.getRow(table, key)),
-    listRows: (table) => enqueue(() => transaction.listRows(table)),
+    ...createQueuedReader(transaction, enqueue),
     runTransaction: <Result>(work: (transaction: Transaction) => Promise<Result>) =>
       enqueue(async () => {
         let result: Result | undefined;

@@ -2,7 +2,7 @@ import type { TableRows } from '../../lib/model';
 import { KEY_COLUMNS, KEY_SEPARATOR, type TableName } from '../storage';
 
 // Rows travel to and from SQLite as one JSON array. Each statement therefore has at most one bound
-// parameter and one result value, however many rows it covers. User text is never part of the SQL.
+// parameter and one result row, however many rows it covers. User text is never part of the SQL.
 
 /** A "json" column stores an array or an object as JSON text. */
 type ColumnType = 'scalar' | 'json';
@@ -101,23 +101,24 @@ function buildKeyExpression(table: TableName): string {
   return KEY_COLUMNS[table].join(` || '${KEY_SEPARATOR}' || `);
 }
 
-/** The result has one column, `json`, which holds the array of rows. */
-function buildSelectSql(table: TableName, whereClause: string): string {
+/** Returns a result column, named after `table`, that holds a JSON array of its rows. */
+function buildRowsColumn(table: TableName, whereClause: string): string {
   const properties = Object.entries(COLUMN_TYPES[table]).map(([column, type]) =>
     type === 'json' ? `'${column}', json("${column}")` : `'${column}', "${column}"`,
   );
-  return `
-    SELECT json_group_array(json_object(${properties.join(', ')})) AS json
-    FROM (SELECT * FROM ${SQL_TABLE_NAMES[table]} ${whereClause} ORDER BY rowid)`;
+  return `(
+    SELECT json_group_array(json_object(${properties.join(', ')}))
+    FROM (SELECT * FROM ${SQL_TABLE_NAMES[table]} ${whereClause} ORDER BY rowid)
+  ) AS ${table}`;
 }
 
-export function buildListSql(table: TableName): string {
-  return buildSelectSql(table, '');
+export function buildListSql(tables: readonly TableName[]): string {
+  return `SELECT ${tables.map((table) => buildRowsColumn(table, '')).join(', ')}`;
 }
 
 /** Parameter: the row's key. */
 export function buildGetSql(table: TableName): string {
-  return buildSelectSql(table, `WHERE ${buildKeyExpression(table)} = ?`);
+  return `SELECT ${buildRowsColumn(table, `WHERE ${buildKeyExpression(table)} = ?`)}`;
 }
 
 /** Parameter: a JSON array of rows. */

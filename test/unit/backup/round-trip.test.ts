@@ -13,7 +13,6 @@ import { recordEntry } from '../../../src/services/history';
 import { createProblem } from '../../../src/services/problems';
 import { shareReport } from '../../../src/services/reports';
 import { openSqliteStorage } from '../../../src/storage/sqlite/sqlite-storage';
-import { readSnapshot } from '../../../src/storage/storage';
 import { sanitizeText } from '../../../src/utils/text';
 import {
   completeProblemArbitrary,
@@ -100,7 +99,7 @@ test('property: export, erase and import restore every field except lastBackupAt
       await importBackupText(services, backupText);
 
       const company = { ...snapshotBefore.companies[0], lastBackupAt: expect.any(String) };
-      expect(await readSnapshot(services.database)).toEqual({
+      expect(await services.database.readSnapshot()).toEqual({
         ...snapshotBefore,
         companies: [company],
       });
@@ -115,7 +114,7 @@ test('a write that fails at any point of an import changes nothing', async () =>
   const writeCountBefore = database.getWriteCount();
   await importBackupText(memoryServices, SAMPLE_TEXT);
   const importWriteCount = database.getWriteCount() - writeCountBefore;
-  const snapshotBefore = await readSnapshot(database);
+  const snapshotBefore = await database.readSnapshot();
   const otherBackupText = SAMPLE_TEXT.replace(/"([a-z])(\d\d)"/g, '"other-$1$2"');
 
   expect(importWriteCount).toBeGreaterThan(10);
@@ -124,7 +123,7 @@ test('a write that fails at any point of an import changes nothing', async () =>
     await expect(importBackupText(memoryServices, otherBackupText)).rejects.toThrow(
       'Injected write failure',
     );
-    expect(await readSnapshot(database)).toEqual(snapshotBefore);
+    expect(await database.readSnapshot()).toEqual(snapshotBefore);
   }
 });
 
@@ -164,7 +163,7 @@ test('property: a damaged file is refused with a message, or imported whole', as
       }
       await restoreBackup(services, result.value);
       const { audits, conversations, problems, improvements, improvementEntries } = result.value;
-      expect(await readSnapshot(services.database)).toMatchObject({
+      expect(await services.database.readSnapshot()).toMatchObject({
         audits,
         conversations,
         problems,

@@ -2,7 +2,6 @@ import * as fc from 'fast-check';
 
 import { FIGURE_NAMES } from '../../../src/lib/model';
 import { correctEntry, deleteEntry } from '../../../src/services/history';
-import { readSnapshot } from '../../../src/storage/storage';
 import { pastDayArbitrary } from '../../support/arbitraries';
 import { createImprovementDriver } from '../../support/improvement-driver';
 
@@ -90,12 +89,12 @@ test('property: a failed write changes nothing', async () => {
         const driver = await createImprovementDriver();
         const { database, storage } = driver.services;
         for (const action of actions) await applyAction(driver, action);
-        const snapshotBefore = await readSnapshot(database);
+        const snapshotBefore = await database.readSnapshot();
 
         database.failNextWrite(writeIndex);
         await expect(applyAction(driver, failingAction)).rejects.toThrow('Injected write failure');
 
-        expect(await readSnapshot(database)).toEqual(snapshotBefore);
+        expect(await database.readSnapshot()).toEqual(snapshotBefore);
         expect(storage.getSnapshot()).toEqual(snapshotBefore);
       },
     ),

@@ -1,6 +1,5 @@
 import kinds from '../../../assets/friction-kinds.json';
 import { eraseAllData } from '../../../src/services/company';
-import { readSnapshot } from '../../../src/storage/storage';
 import { buildSnapshot } from '../../support/builders';
 import { createEmptyServices, createRestoredServices } from '../../support/test-services';
 
@@ -28,7 +27,7 @@ test('a launch refreshes kinds that differ from the bundled file', async () => {
 test('an erase keeps only the friction kinds', async () => {
   const services = await createRestoredServices();
   await eraseAllData(services);
-  expect(await readSnapshot(services.database)).toEqual(
+  expect(await services.database.readSnapshot()).toEqual(
     buildSnapshot({ frictionKinds: kinds, companies: [], audits: [] }),
   );
 });

@@ -56,6 +56,14 @@ describe.each([
     expect(await storage.getRow('problems', problem.id)).toEqual(problem);
   });
 
+  test('reads every table at once', async () => {
+    expect(await storage.readSnapshot()).toMatchObject({
+      frictionKinds: kinds,
+      audits: [{ id: 'audit' }],
+      problems: [],
+    });
+  });
+
   test('returns null for a missing key', async () => {
     expect(await storage.getRow('audits', 'missing')).toBeNull();
   });
