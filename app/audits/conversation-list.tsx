@@ -3,7 +3,6 @@ import { type ReactElement, useCallback } from 'react';
 import { AuditProgress } from '../../src/components/AuditProgress';
 import { Button, ButtonRow } from '../../src/components/Button';
 import { Deferred } from '../../src/components/Deferred';
-import { DeletedRecordPage } from '../../src/components/DeletedRecordPage';
 import { KindRow } from '../../src/components/KindRow';
 import { Column } from '../../src/components/Layout';
 import { Page } from '../../src/components/Page';
@@ -15,6 +14,7 @@ import { describeRoleAndDate, listKindProgress, summarizeAudits } from '../../sr
 import type { KindCode } from '../../src/lib/model';
 import { NO_PROBLEM_FILTER } from '../../src/lib/problem-filter';
 import { updateProblemFilter } from '../../src/store/filters';
+import { DeletedRecord } from '../deleted-record';
 import { useAppNavigation, useRouteParams } from '../routes';
 
 const FIRST_PAINT_ROW_COUNT = 6;
@@ -31,7 +31,7 @@ export default function ConversationListScreen(): ReactElement {
   );
 
   const summary = summarizeAudits(snapshot).find(({ audit }) => audit.id === auditId);
-  if (!summary) return <DeletedRecordPage recordName="Audit" onBack={navigation.goBack} />;
+  if (!summary) return <DeletedRecord />;
 
   const progress = listKindProgress(snapshot, auditId);
   const problems = snapshot.problems.filter((problem) => problem.auditId === auditId);
@@ -41,11 +41,12 @@ export default function ConversationListScreen(): ReactElement {
     navigation.navigate('ProblemList');
   }
 
-  const kindRows = progress.map(({ kind, status }) => (
+  const kindRows = progress.map(({ kind, status, hasDraft }) => (
     <KindRow
       key={kind.code}
       kind={kind}
       status={status}
+      hasDraft={hasDraft}
       problemCount={problems.filter(({ kindCode }) => kindCode === kind.code).length}
       formatter={formatter}
       onOpen={handleOpenKind}
@@ -93,7 +94,7 @@ export default function ConversationListScreen(): ReactElement {
               label="Delete audit"
               icon="trash-outline"
               variant="dangerText"
-              onPress={() => actions.requestDeletion(navigation.goBack)}
+              onPress={actions.requestDeletion}
             />
           </Deferred>
         </Column>

@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 
 import { useSnapshot } from '../../src/hooks/useSnapshot';
 import {
+  findConversation,
   findNextUnfinishedKind,
   listConversationProblems,
   listKindProgress,
@@ -17,13 +18,11 @@ import { ScriptSteps } from './script-steps';
 /** A pending draft is newer than the one in the database. */
 function findDraftState(
   snapshot: Snapshot,
-  { auditId, kindCode }: ConversationId,
+  conversationId: ConversationId,
 ): DraftState | undefined {
-  const row = snapshot.conversations.find(
-    (item) => item.auditId === auditId && item.kindCode === kindCode,
-  );
+  const row = findConversation(snapshot.conversations, conversationId);
   const storedState = row?.draft ? { draft: row.draft, stepIndex: row.stepIndex } : undefined;
-  return getPendingDraft(getConversationKey({ auditId, kindCode })) ?? storedState;
+  return getPendingDraft(getConversationKey(conversationId)) ?? storedState;
 }
 
 function KindConversation({ auditId, kindCode }: ConversationId): ReactElement {

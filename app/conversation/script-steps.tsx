@@ -66,7 +66,7 @@ export function ScriptSteps({
         title: kind.name,
         subtitle: step ? `Question ${stepIndex + 1} of ${steps.length}` : 'Ready to save',
         onBack: navigation.goBack,
-        action: { label: 'Skip', onPress: actions.skipConversation },
+        action: { label: 'Skip', onPress: () => actions.requestSkip(form.getValues()) },
       }}
       footer={
         <ButtonRow>

@@ -24,6 +24,7 @@ import {
 } from '../../src/lib/improvements/status';
 import {
   BACKDATED_CHECK_MESSAGE,
+  describeEntry,
   FIGURE_ACTION_LABELS,
   FIGURE_UNIT,
 } from '../../src/lib/improvements/summaries';
@@ -112,7 +113,7 @@ export default function EntryFormScreen(): ReactElement {
       onSubmit={handleSave}
     >
       <AppText role="heading" variant="section" color={figureColors[figure].onPage}>
-        {entry ? `${FIGURE_LABELS[figure]}, ${formatter.formatDay(entry.date)}` : QUESTIONS[figure]}
+        {entry ? describeEntry(entry, formatter) : QUESTIONS[figure]}
       </AppText>
       <FormProvider {...form}>
         <NumberField name="hours" label={FIGURE_UNIT} help={getHoursHelp()} autoFocus />

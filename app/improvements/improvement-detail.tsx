@@ -4,7 +4,6 @@ import { AppText } from '../../src/components/AppText';
 import { Button } from '../../src/components/Button';
 import { ComparisonCard } from '../../src/components/ComparisonCard';
 import { Deferred } from '../../src/components/Deferred';
-import { DeletedRecordPage } from '../../src/components/DeletedRecordPage';
 import { FigureActions } from '../../src/components/FigureActions';
 import { FigureTiles } from '../../src/components/FigureTiles';
 import { HistoryChart } from '../../src/components/HistoryChart';
@@ -19,29 +18,17 @@ import { useFormatter } from '../../src/hooks/useFormatter';
 import { useImprovementActions } from '../../src/hooks/useImprovementActions';
 import { useSnapshot } from '../../src/hooks/useSnapshot';
 import { useToday } from '../../src/hooks/useToday';
-import { analyzeImprovements, type TrackedImprovement } from '../../src/lib/improvements/analysis';
+import { analyzeImprovements } from '../../src/lib/improvements/analysis';
 import { buildChart } from '../../src/lib/improvements/chart';
 import { listProblemWarnings } from '../../src/lib/improvements/comparisons';
 import { FIGURE_UNIT, summarizeFigures } from '../../src/lib/improvements/summaries';
 import { analyzeProblems } from '../../src/lib/problem-analysis';
 import { getRequiredValue } from '../../src/utils/collections';
+import { DeletedRecord } from '../deleted-record';
 import { useAppNavigation, useRouteParams } from '../routes';
 import { ImprovementHistory } from './improvement-history';
 import { LinkedProblem } from './linked-problem';
 import { NextCheck } from './next-check';
-
-function DeleteImprovementButton({ tracked }: { tracked: TrackedImprovement }): ReactElement {
-  const navigation = useAppNavigation();
-  const { requestDeletion } = useImprovementActions(tracked);
-  return (
-    <Button
-      label="Delete improvement"
-      icon="trash-outline"
-      variant="dangerText"
-      onPress={() => requestDeletion(navigation.goBack)}
-    />
-  );
-}
 
 export default function ImprovementDetailScreen(): ReactElement {
   const navigation = useAppNavigation();
@@ -49,10 +36,11 @@ export default function ImprovementDetailScreen(): ReactElement {
   const snapshot = useSnapshot();
   const formatter = useFormatter();
   const today = useToday();
+  const { requestDeletion } = useImprovementActions();
 
   const analysis = analyzeImprovements(snapshot, today);
   const tracked = analysis.byId.get(improvementId);
-  if (!tracked) return <DeletedRecordPage recordName="Improvement" onBack={navigation.goBack} />;
+  if (!tracked) return <DeletedRecord />;
 
   const { improvement } = tracked;
   const ranked = getRequiredValue(analyzeProblems(snapshot).byId, improvement.problemId);
@@ -109,7 +97,12 @@ export default function ImprovementDetailScreen(): ReactElement {
               <AppText>{improvement.notes}</AppText>
             </Section>
           )}
-          <DeleteImprovementButton tracked={tracked} />
+          <Button
+            label="Delete improvement"
+            icon="trash-outline"
+            variant="dangerText"
+            onPress={() => requestDeletion(tracked)}
+          />
         </Deferred>
       </ScrollBody>
     </Page>

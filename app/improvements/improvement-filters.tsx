@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { Chip } from '../../src/components/Chip';
 import { Row } from '../../src/components/Layout';
@@ -9,6 +10,7 @@ import {
 } from '../../src/lib/improvements/analysis';
 import { IMPROVEMENT_STATUSES, STATUS_LABELS } from '../../src/lib/improvements/status';
 import { setImprovementFilter } from '../../src/store/filters';
+import { spacing } from '../../src/theme';
 
 interface ImprovementFiltersProps {
   improvements: readonly TrackedImprovement[];
@@ -27,16 +29,23 @@ export function ImprovementFilters({
   selectedFilter,
 }: ImprovementFiltersProps): ReactElement {
   return (
-    <Row role="radiogroup" aria-label="Filter" isWrapping>
-      {FILTERS.map((filter) => (
-        <Chip
-          key={filter}
-          role="radio"
-          label={`${FILTER_LABELS[filter]} ${filterImprovements(improvements, filter).length}`}
-          isActive={filter === selectedFilter}
-          onPress={() => setImprovementFilter(filter)}
-        />
-      ))}
-    </Row>
+    <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.scroller}>
+      <Row role="radiogroup" aria-label="Filter" style={styles.chips}>
+        {FILTERS.map((filter) => (
+          <Chip
+            key={filter}
+            role="radio"
+            label={`${FILTER_LABELS[filter]} ${filterImprovements(improvements, filter).length}`}
+            isActive={filter === selectedFilter}
+            onPress={() => setImprovementFilter(filter)}
+          />
+        ))}
+      </Row>
+    </ScrollView>
   );
 }
+
+const styles = StyleSheet.create({
+  scroller: { marginHorizontal: -spacing.lg },
+  chips: { paddingHorizontal: spacing.lg },
+});

@@ -15,7 +15,7 @@ import { useAppNavigation } from '../routes';
 export function ImprovementHistory({ tracked }: { tracked: TrackedImprovement }): ReactElement {
   const navigation = useAppNavigation();
   const formatter = useFormatter();
-  const { requestEntryDeletion } = useImprovementActions(tracked);
+  const { requestEntryDeletion } = useImprovementActions();
 
   function handleCorrect({ id, improvementId, figure }: ImprovementEntry): void {
     navigation.navigate('EntryForm', { improvementId, figure, entryId: id });
@@ -37,7 +37,7 @@ export function ImprovementHistory({ tracked }: { tracked: TrackedImprovement })
               item={item}
               formatter={formatter}
               onCorrect={() => handleCorrect(item.entry)}
-              onDelete={() => requestEntryDeletion(item.entry)}
+              onDelete={() => requestEntryDeletion(tracked, item.entry)}
             />
           )}
         />

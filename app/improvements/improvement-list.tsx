@@ -75,10 +75,15 @@ export default function ImprovementListScreen(): ReactElement {
         filter={filter}
         header={
           <Column gap="md">
-            <FigureTiles summaries={summarizeTotals(analysis, formatter)} />
-            <AppText variant="detail">
-              {preventFigureBreaks(describeLikeForLike(analysis, formatter))}
-            </AppText>
+            <ImprovementFilters improvements={analysis.ordered} selectedFilter={filter} />
+            {filter === 'all' && (
+              <>
+                <FigureTiles summaries={summarizeTotals(analysis, formatter)} />
+                <AppText variant="detail">
+                  {preventFigureBreaks(describeLikeForLike(analysis, formatter))}
+                </AppText>
+              </>
+            )}
             {dueCount > 0 && (
               <Notice
                 tone="warning"
@@ -87,7 +92,6 @@ export default function ImprovementListScreen(): ReactElement {
                 onPress={() => navigation.navigate('ChecksDue')}
               />
             )}
-            <ImprovementFilters improvements={analysis.ordered} selectedFilter={filter} />
           </Column>
         }
         emptyState={

@@ -5,7 +5,6 @@ import { AppText } from '../../src/components/AppText';
 import { Button } from '../../src/components/Button';
 import { Card } from '../../src/components/Card';
 import { Deferred } from '../../src/components/Deferred';
-import { DeletedRecordPage } from '../../src/components/DeletedRecordPage';
 import { Column } from '../../src/components/Layout';
 import { Page } from '../../src/components/Page';
 import { ProblemBadges } from '../../src/components/ProblemBadges';
@@ -22,6 +21,7 @@ import { summarizeProblem } from '../../src/lib/problem-summaries';
 import { listAnswers } from '../../src/lib/script';
 import { getAudit, getCompany, getKind } from '../../src/lib/snapshot';
 import { buildWorkings, type ProblemNumberField } from '../../src/lib/workings';
+import { DeletedRecord } from '../deleted-record';
 import { useAppNavigation, useRouteParams } from '../routes';
 import { DuplicateLinks } from './duplicate-links';
 import { ProblemImprovements } from './problem-improvements';
@@ -34,7 +34,7 @@ export default function ProblemDetailScreen(): ReactElement {
   const { requestDeletion } = useProblemActions();
 
   const ranked = analyzeProblems(snapshot).byId.get(problemId);
-  if (!ranked) return <DeletedRecordPage recordName="Problem" onBack={navigation.goBack} />;
+  if (!ranked) return <DeletedRecord />;
 
   const { problem, figures } = ranked;
   const kind = getKind(snapshot, problem.kindCode);
@@ -95,7 +95,7 @@ export default function ProblemDetailScreen(): ReactElement {
             label="Delete problem"
             icon="trash-outline"
             variant="dangerText"
-            onPress={() => requestDeletion(problem, navigation.goBack)}
+            onPress={() => requestDeletion(problem)}
           />
         </Deferred>
       </ScrollBody>

@@ -68,7 +68,7 @@ export default function EraseDataScreen(): ReactElement {
         </Card>
         <Notice
           tone="warning"
-          message={`${describeLastBackup(company, formatter)}. Export one first if you may want this data again.`}
+          message={`${describeLastBackup(company, formatter)}. If you may want this data again, export one first from Reports & backup.`}
         />
         <FormProvider {...form}>
           <TextField

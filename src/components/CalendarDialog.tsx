@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Calendar, en, registerTranslation } from 'react-native-paper-dates';
 
+import { spacing } from '../theme';
 import { type Day, toLocalDate, toLocalDay } from '../utils/dates';
 import { Button } from './Button';
 import { Deferred } from './Deferred';
@@ -21,7 +22,8 @@ interface CalendarDialogProps {
 const CALENDAR_LOCALE = 'en';
 /** The number of years that the year picker lists on each side of the selected one. */
 const YEAR_RANGE = 5;
-const CALENDAR_HEIGHT = 400;
+/** Fits a month that spans six weeks. */
+const CALENDAR_HEIGHT = 428;
 /** Seven of the calendar's 46-point days, plus the dialog's border. */
 const CALENDAR_WIDTH = 324;
 
@@ -36,6 +38,8 @@ export function CalendarDialog({
   onClose,
 }: CalendarDialogProps): ReactElement {
   const selectedDate = toLocalDate(selectedDay);
+  // The calendar indexes months from the system date, so its range must include the current year.
+  const requiredYears = [selectedDate.getFullYear(), new Date().getFullYear()];
 
   function handleChange({ date }: { date: Date | undefined }): void {
     if (date) onSelect(toLocalDay(date));
@@ -56,8 +60,8 @@ export function CalendarDialog({
             locale={CALENDAR_LOCALE}
             startWeekOnMonday
             date={selectedDate}
-            startYear={selectedDate.getFullYear() - YEAR_RANGE}
-            endYear={selectedDate.getFullYear() + YEAR_RANGE}
+            startYear={Math.min(...requiredYears) - YEAR_RANGE}
+            endYear={Math.max(...requiredYears) + YEAR_RANGE}
             validRange={{
               startDate: minDay ? toLocalDate(minDay) : undefined,
               endDate: maxDay ? toLocalDate(maxDay) : undefined,
@@ -71,5 +75,5 @@ export function CalendarDialog({
 }
 
 const styles = StyleSheet.create({
-  calendar: { height: CALENDAR_HEIGHT, flexShrink: 1 },
+  calendar: { height: CALENDAR_HEIGHT, flexShrink: 1, marginVertical: -spacing.lg },
 });

@@ -12,17 +12,13 @@ import { LineMark, PointMark } from './ChartMarks';
 export const PLOT_MARGIN = { left: 14, right: 70, vertical: 10 } as const;
 
 const PLOT_HEIGHT = 170;
+const EMPTY_PLOT_HEIGHT = 80;
 const LABEL_HEIGHT = typography.label.lineHeight;
 const POINT_INSET = 10;
 const MAX_LARGE_POINT_COUNT = 20;
 
-function toPixelY(ratio: number): number {
-  return PLOT_MARGIN.vertical + (1 - ratio) * (PLOT_HEIGHT - 2 * PLOT_MARGIN.vertical);
-}
-
-/** Returns the vertical centre of each line's label, moved apart if the two would overlap. */
-function getLabelCenters(lines: Chart['lines']): number[] {
-  const centers = lines.map(({ y }) => toPixelY(y));
+/** Moves the two labels' vertical `centers` apart if the labels would overlap. */
+function separateLabelCenters(centers: number[]): number[] {
   const [upper, lower] = centers;
   if (upper === undefined || lower === undefined || lower - upper >= LABEL_HEIGHT) return centers;
   const midpoint = (upper + lower) / 2;
@@ -33,13 +29,16 @@ export function ChartPlot({ chart: { lines, points } }: { chart: Chart }): React
   const [width, setWidth] = useState(0);
   const left = PLOT_MARGIN.left;
   const right = width - PLOT_MARGIN.right;
+  const height = points.length > 0 ? PLOT_HEIGHT : EMPTY_PLOT_HEIGHT;
+  const toPixelY = (ratio: number): number =>
+    PLOT_MARGIN.vertical + (1 - ratio) * (height - 2 * PLOT_MARGIN.vertical);
   const baseline = toPixelY(0);
-  const labelCenters = getLabelCenters(lines);
+  const labelCenters = separateLabelCenters(lines.map(({ y }) => toPixelY(y)));
 
   return (
-    <View style={styles.plot} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+    <View style={{ height }} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
       {width > 0 && (
-        <Svg width={width} height={PLOT_HEIGHT}>
+        <Svg width={width} height={height}>
           <Polyline
             points={`${left},0 ${left},${baseline} ${right},${baseline}`}
             fill="none"
@@ -82,7 +81,6 @@ export function ChartPlot({ chart: { lines, points } }: { chart: Chart }): React
 }
 
 const styles = StyleSheet.create({
-  plot: { height: PLOT_HEIGHT },
   zeroLabel: { position: 'absolute', left: 0, marginTop: -LABEL_HEIGHT / 2 },
   lineLabel: {
     position: 'absolute',

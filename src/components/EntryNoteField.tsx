@@ -31,7 +31,7 @@ export function EntryNoteField({ confirmedHours, formatter }: EntryNoteFieldProp
         labelColor: colors.warning,
         help: `This is below the confirmed ${formatter.formatExactHours(confirmedHours)}.`,
       }
-    : { label: 'How did you get this figure?' };
+    : { label: hoursInput === null ? 'Note' : 'How did you get this figure?' };
   return (
     <TextField name="note" inputProps={{ multiline: true, placeholder: 'Optional' }} {...wording} />
   );

@@ -23,6 +23,8 @@ interface FigureFieldsProps {
   formatter: Formatter;
 }
 
+const NEW_DATE_HELP = 'A new date adds an entry. To fix a wrong date, correct it in the history.';
+
 /** The hours of one figure and, where it has one, its date. */
 export function FigureFields({
   figure,
@@ -60,7 +62,8 @@ export function FigureFields({
       {hoursInput !== '' && hasEditableDate(figure, hoursInput) && (
         <DateField
           name={`${figure}.date`}
-          label={`${label} date`}
+          label={figure === 'current' ? 'Date checked' : 'Date confirmed'}
+          help={isDateChosen && storedHours !== null ? NEW_DATE_HELP : undefined}
           maxDay={today}
           formatter={formatter}
           onValueChange={() => setIsDateChosen(true)}

@@ -29,6 +29,7 @@ const STATUS_TONES: Record<ConversationStatus, Tone> = {
 export const KindRow = memo(function KindRow({
   kind,
   status,
+  hasDraft,
   problemCount,
   formatter,
   onOpen,
@@ -43,6 +44,7 @@ export const KindRow = memo(function KindRow({
           <AppText variant="detail">{description}</AppText>
           <Row isWrapping style={styles.status}>
             <Badge label={CONVERSATION_STATUS_LABELS[status]} tone={STATUS_TONES[status]} />
+            {hasDraft && status === 'skipped' && <Badge label="Unsaved draft" tone="warning" />}
             <AppText variant="label">{formatter.formatCount(problemCount, 'problem')}</AppText>
           </Row>
         </Column>

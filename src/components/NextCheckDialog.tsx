@@ -28,12 +28,13 @@ export function NextCheckDialog({
   onDismiss,
 }: NextCheckDialogProps): ReactElement {
   const [isCalendarOpen, setIsCalendarOpen] = useState(false);
+  const isScheduledAhead = nextCheckAt !== null && nextCheckAt >= today;
 
   if (isCalendarOpen) {
     return (
       <CalendarDialog
         title="Next check"
-        selectedDay={nextCheckAt !== null && nextCheckAt > today ? nextCheckAt : today}
+        selectedDay={isScheduledAhead ? nextCheckAt : today}
         minDay={today}
         onSelect={onSelect}
         onClose={() => setIsCalendarOpen(false)}
@@ -41,8 +42,7 @@ export function NextCheckDialog({
     );
   }
 
-  const dismissLabel =
-    nextCheckAt === null ? 'Not now' : `Keep ${formatter.formatDay(nextCheckAt)}`;
+  const dismissLabel = isScheduledAhead ? `Keep ${formatter.formatDay(nextCheckAt)}` : 'Not now';
   return (
     <Dialog
       title="When will you check again?"

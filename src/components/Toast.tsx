@@ -1,16 +1,17 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { colors, MAX_CONTENT_WIDTH, radii, spacing, toneColors } from '../theme';
+import { colors, MAX_CONTENT_WIDTH, MIN_TOUCH_SIZE, radii, spacing, toneColors } from '../theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 
 export type ToastTone = keyof typeof TOAST_ICONS;
 
-export interface ToastProps {
+interface ToastProps {
   message: string;
   tone: ToastTone;
+  onDismiss: () => void;
 }
 
 const TOAST_ICONS = {
@@ -19,20 +20,21 @@ const TOAST_ICONS = {
   danger: 'alert-circle',
 } as const;
 
-/** Places the toast just below the header card. */
-const TOP_OFFSET = 86;
-
-/** Touches pass through it, so it never blocks a control. */
-export function Toast({ message, tone }: ToastProps): ReactElement {
+/** Covers the header's title, and leaves its back button and the page's content visible. */
+export function Toast({ message, tone, onDismiss }: ToastProps): ReactElement {
   const { top } = useSafeAreaInsets();
   return (
     <View style={[styles.container, { top }]}>
-      <View role="alert" style={[styles.toast, { backgroundColor: toneColors[tone].text }]}>
+      <Pressable
+        role="alert"
+        onPress={onDismiss}
+        style={[styles.toast, { backgroundColor: toneColors[tone].text }]}
+      >
         <Icon name={TOAST_ICONS[tone]} size={22} color={colors.pageDeep} />
         <AppText variant="detailStrong" color={colors.pageDeep}>
           {message}
         </AppText>
-      </View>
+      </Pressable>
     </View>
   );
 }
@@ -40,21 +42,21 @@ export function Toast({ message, tone }: ToastProps): ReactElement {
 const styles = StyleSheet.create({
   container: {
     position: 'absolute',
-    left: 0,
-    right: 0,
-    alignItems: 'center',
-    paddingHorizontal: spacing.section,
-    paddingTop: TOP_OFFSET,
-    pointerEvents: 'none',
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: MAX_CONTENT_WIDTH,
+    paddingTop: spacing.lg,
+    paddingLeft: spacing.lg + spacing.md + MIN_TOUCH_SIZE + spacing.sm,
+    paddingRight: spacing.section,
+    pointerEvents: 'box-none',
   },
   toast: {
-    maxWidth: MAX_CONTENT_WIDTH - 2 * spacing.section,
+    minHeight: MIN_TOUCH_SIZE + spacing.sm,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
-    borderRadius: radii.medium,
-    boxShadow: `0 6px 20px ${colors.backdrop}`,
+    padding: spacing.md,
+    borderRadius: radii.small,
+    boxShadow: `0 4px 12px ${colors.inset}`,
   },
 });

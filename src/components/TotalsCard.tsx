@@ -17,13 +17,14 @@ interface TotalsCardProps {
 
 export function TotalsCard({ title, totals, formatter }: TotalsCardProps): ReactElement {
   const notes = listTotalsNotes(totals, formatter);
+  const isAllHeldBack = totals.heldBackCount > 0 && totals.countedProblemCount === 0;
   return (
     <View role="region" aria-label="Totals">
       <Card>
         <AppText variant="detailStrong" color={colors.violetLight}>
           {title}
         </AppText>
-        <ValueRow values={summarizeCost(totals, formatter)} variant="figure" />
+        {!isAllHeldBack && <ValueRow values={summarizeCost(totals, formatter)} variant="figure" />}
         {notes.length > 0 && (
           <View>
             {notes.map((note) => (

@@ -1,19 +1,19 @@
 import { type PropsWithChildren, type ReactElement, useCallback, useEffect, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
-import { Toast, type ToastProps, type ToastTone } from '../components/Toast';
+import { Toast, type ToastTone } from '../components/Toast';
 import { createRequiredContext } from './create-required-context';
 
 type ShowToast = (message: string, tone?: ToastTone) => void;
 
-const DURATIONS_MS: Record<ToastTone, number> = { success: 2000, warning: 6000, danger: 6000 };
+const DURATIONS_MS: Record<ToastTone, number> = { success: 1500, warning: 6000, danger: 6000 };
 
 const [ToastContext, useToast] = createRequiredContext<ShowToast>('ToastContext');
 
 export { useToast };
 
 export function ToastProvider({ children }: PropsWithChildren): ReactElement {
-  const [toast, setToast] = useState<ToastProps | null>(null);
+  const [toast, setToast] = useState<{ message: string; tone: ToastTone } | null>(null);
   const showToast = useCallback<ShowToast>(
     (message, tone = 'success') => setToast({ message, tone }),
     [],
@@ -29,7 +29,7 @@ export function ToastProvider({ children }: PropsWithChildren): ReactElement {
   return (
     <ToastContext value={showToast}>
       {children}
-      {toast && <Toast {...toast} />}
+      {toast && <Toast {...toast} onDismiss={() => setToast(null)} />}
     </ToastContext>
   );
 }

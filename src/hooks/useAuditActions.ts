@@ -10,8 +10,8 @@ import { useFormatter } from './useFormatter';
 interface AuditActions {
   /** Completes the audit, or shows which kinds are unfinished. */
   requestFinish(): Promise<void>;
-  /** Deletes the audit if the user confirms, and then calls `onDeleted`. */
-  requestDeletion(onDeleted: () => void): Promise<void>;
+  /** Deletes the audit if the user confirms. */
+  requestDeletion(): Promise<void>;
   skipRemainingKinds(): Promise<void>;
   reopenAudit(): Promise<void>;
 }
@@ -38,7 +38,7 @@ export function useAuditActions(auditId: string): AuditActions {
     });
   }
 
-  function requestDeletion(onDeleted: () => void): Promise<void> {
+  function requestDeletion(): Promise<void> {
     return runAction(async (services) => {
       const snapshot = services.storage.getSnapshot();
       const { title } = getAudit(snapshot, auditId);
@@ -46,7 +46,6 @@ export function useAuditActions(auditId: string): AuditActions {
       if (!(await confirmDeletion({ recordType: 'audit', title, dependents }))) return;
       await deleteAudit(services, auditId);
       showToast('Audit deleted');
-      onDeleted();
     });
   }
 

@@ -1,7 +1,7 @@
 import { useDialog } from '../context/DialogContext';
 import type { ConversationId, ProblemDraft, ProblemInput } from '../lib/model';
 import { isEmptyDraft } from '../lib/problem-draft';
-import { completeConversation, discardDraft, skipConversation } from '../services/conversations';
+import { completeConversation, skipConversation } from '../services/conversations';
 import { createProblem } from '../services/problems';
 import { useAction } from './useAction';
 import type { DraftAutosave } from './useDraftAutosave';
@@ -18,7 +18,8 @@ interface ConversationOptions {
 
 interface ConversationActions {
   saveProblem(input: ProblemInput): Promise<void>;
-  skipConversation(): Promise<void>;
+  /** Skips the conversation. Asks first if `draft` has answers, which would then not count. */
+  requestSkip(draft: ProblemDraft): Promise<void>;
   /** Discards the draft if the user confirms. */
   requestDiscard(): Promise<void>;
   /** Marks the conversation done. Asks first if that would discard answers in `draft`. */
@@ -45,6 +46,15 @@ export function useConversationActions({
     });
   }
 
+  function confirmSkip(): Promise<boolean> {
+    return showDialog({
+      title: 'Skip this whole conversation?',
+      message:
+        'Your answers are kept as a draft, but the problem does not count until you come back and save it.',
+      confirmLabel: 'Skip conversation',
+    });
+  }
+
   return {
     saveProblem: (input) =>
       runAction(async (services) => {
@@ -54,17 +64,18 @@ export function useConversationActions({
         onDraftEnded();
       }),
 
-    skipConversation: () =>
+    requestSkip: (draft) =>
       runAction(async (services) => {
+        if (!isEmptyDraft(draft) && !(await confirmSkip())) return;
         await autosave.flushPendingDraft();
         await skipConversation(services, conversationId);
         onMoveOn();
       }),
 
     requestDiscard: () =>
-      runAction(async (services) => {
+      runAction(async () => {
         if (!(await confirmDiscard())) return;
-        await autosave.endDraft(() => discardDraft(services, conversationId));
+        await autosave.endDraft(autosave.deleteStoredDraft);
         onDraftEnded();
       }),
 

@@ -1,9 +1,10 @@
-import { useCallback, useEffect, useRef } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { AppState } from 'react-native';
 
 import { DRAFT_SAVE_DEBOUNCE_MS } from '../config';
 import { useServices } from '../context/ServicesContext';
 import { useToast } from '../context/ToastContext';
+import { findConversation } from '../lib/audits';
 import type { ConversationId, DraftState } from '../lib/model';
 import { isEmptyDraft } from '../lib/problem-draft';
 import { discardDraft, saveDraft } from '../services/conversations';
@@ -16,6 +17,8 @@ export interface DraftAutosave {
   saveImmediately(draftState: DraftState): void;
   /** Writes the pending draft, if there is one. Rejects if the write fails. */
   flushPendingDraft(): Promise<void>;
+  /** Also restores the status that the conversation had before the draft. */
+  deleteStoredDraft(): Promise<void>;
   /** Runs a `write` that removes the draft, and prevents a pending save from recreating it. */
   endDraft<Result>(write: () => Promise<Result>): Promise<Result>;
 }
@@ -28,17 +31,27 @@ export function useDraftAutosave({ auditId, kindCode }: ConversationId): DraftAu
   const timeoutIdRef = useRef<ReturnType<typeof setTimeout>>(undefined);
   const key = getConversationKey({ auditId, kindCode });
 
+  const [statusOnMount] = useState(
+    () =>
+      findConversation(services.storage.getSnapshot().conversations, { auditId, kindCode })?.status,
+  );
+
+  const deleteStoredDraft = useCallback(
+    () => discardDraft(services, { auditId, kindCode }, statusOnMount),
+    [services, auditId, kindCode, statusOnMount],
+  );
+
   const flushPendingDraft = useCallback(async () => {
     clearTimeout(timeoutIdRef.current);
     const draftState = getPendingDraft(key);
     if (!draftState) return;
 
-    if (isEmptyDraft(draftState.draft)) await discardDraft(services, { auditId, kindCode });
+    if (isEmptyDraft(draftState.draft)) await deleteStoredDraft();
     else await saveDraft(services, { auditId, kindCode }, draftState);
 
     const hasNewerChanges = getPendingDraft(key) !== draftState;
     if (!hasNewerChanges) setPendingDraft(key, undefined);
-  }, [services, auditId, kindCode, key]);
+  }, [services, auditId, kindCode, key, deleteStoredDraft]);
 
   const flushOrShowError = useCallback(() => {
     flushPendingDraft().catch(() => showToast(AUTOSAVE_FAILURE_MESSAGE, 'danger'));
@@ -54,6 +67,7 @@ export function useDraftAutosave({ auditId, kindCode }: ConversationId): DraftAu
 
   return {
     flushPendingDraft,
+    deleteStoredDraft,
     scheduleSave(draftState) {
       setPendingDraft(key, draftState);
       clearTimeout(timeoutIdRef.current);

@@ -13,22 +13,22 @@ import { useFormatter } from './useFormatter';
 
 interface ImprovementActions {
   /** Deletes `entry` if the user confirms. */
-  requestEntryDeletion(entry: ImprovementEntry): Promise<void>;
-  /** Deletes the improvement if the user confirms, and then calls `onDeleted`. */
-  requestDeletion(onDeleted: () => void): Promise<void>;
+  requestEntryDeletion(tracked: TrackedImprovement, entry: ImprovementEntry): Promise<void>;
+  /** Deletes the improvement if the user confirms. */
+  requestDeletion(tracked: TrackedImprovement): Promise<void>;
 }
 
-export function useImprovementActions({
-  improvement,
-  entries,
-}: TrackedImprovement): ImprovementActions {
+export function useImprovementActions(): ImprovementActions {
   const runAction = useAction();
   const showDialog = useDialog();
   const confirmDeletion = useDeleteConfirmation();
   const showToast = useToast();
   const formatter = useFormatter();
 
-  function requestEntryDeletion(entry: ImprovementEntry): Promise<void> {
+  function requestEntryDeletion(
+    { improvement, entries }: TrackedImprovement,
+    entry: ImprovementEntry,
+  ): Promise<void> {
     const remainingEntries = entries.filter(({ id }) => id !== entry.id);
     const sentences = [
       `“${describeEntry(entry, formatter)}”, dated ${formatter.formatDay(entry.date)}, will be deleted for good.`,
@@ -49,7 +49,7 @@ export function useImprovementActions({
     });
   }
 
-  function requestDeletion(onDeleted: () => void): Promise<void> {
+  function requestDeletion({ improvement, entries }: TrackedImprovement): Promise<void> {
     return runAction(async (services) => {
       const isConfirmed = await confirmDeletion({
         recordType: 'improvement',
@@ -59,7 +59,6 @@ export function useImprovementActions({
       if (!isConfirmed) return;
       await deleteImprovement(services, improvement.id);
       showToast('Improvement deleted');
-      onDeleted();
     });
   }
 

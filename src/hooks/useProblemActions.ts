@@ -8,8 +8,8 @@ import { useFormatter } from './useFormatter';
 
 interface ProblemActions {
   showSavedToast(result: ProblemSaveResult): void;
-  /** Deletes `problem` if the user confirms, and then calls `onDeleted`. */
-  requestDeletion(problem: Problem, onDeleted?: () => void): Promise<void>;
+  /** Deletes `problem` if the user confirms. */
+  requestDeletion(problem: Problem): Promise<void>;
 }
 
 export function useProblemActions(): ProblemActions {
@@ -31,7 +31,7 @@ export function useProblemActions(): ProblemActions {
     showToast(`Problem saved. It looks like ${matches}. Review duplicates from Home.`, 'warning');
   }
 
-  function requestDeletion(problem: Problem, onDeleted?: () => void): Promise<void> {
+  function requestDeletion(problem: Problem): Promise<void> {
     return runAction(async (services) => {
       const rows = findProblemRows(services.storage.getSnapshot(), [problem]);
       const dependents = describeProblemDependents(rows, formatter);
@@ -39,7 +39,6 @@ export function useProblemActions(): ProblemActions {
         return;
       await deleteProblem(services, problem.id);
       showToast('Problem deleted');
-      onDeleted?.();
     });
   }
 

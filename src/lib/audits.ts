@@ -3,6 +3,7 @@ import { compareStrings, joinWithAnd, joinWithDot } from '../utils/text';
 import type { Formatter } from './formatter';
 import type {
   Audit,
+  Conversation,
   ConversationId,
   ConversationStatus,
   FrictionKind,
@@ -15,6 +16,7 @@ import { listKindsInOrder } from './snapshot';
 export interface KindProgress {
   kind: FrictionKind;
   status: ConversationStatus;
+  hasDraft: boolean;
 }
 
 export interface AuditSummary {
@@ -34,13 +36,20 @@ export function isFinishedStatus(status: ConversationStatus): boolean {
   return status === 'done' || status === 'skipped';
 }
 
+export function findConversation(
+  conversations: readonly Conversation[],
+  { auditId, kindCode }: ConversationId,
+): Conversation | undefined {
+  return conversations.find((row) => row.auditId === auditId && row.kindCode === kindCode);
+}
+
 /** Returns every kind in script order. A kind with no conversation row is not started. */
 export function listKindProgress(snapshot: Snapshot, auditId: string): KindProgress[] {
   const conversations = snapshot.conversations.filter((row) => row.auditId === auditId);
-  return listKindsInOrder(snapshot).map((kind) => ({
-    kind,
-    status: conversations.find((row) => row.kindCode === kind.code)?.status ?? 'not_started',
-  }));
+  return listKindsInOrder(snapshot).map((kind) => {
+    const row = findConversation(conversations, { auditId, kindCode: kind.code });
+    return { kind, status: row?.status ?? 'not_started', hasDraft: Boolean(row?.draft) };
+  });
 }
 
 /** Returns the first unfinished kind after `currentCode`, wrapping around to the start. */

@@ -8,6 +8,7 @@ import type { RankedProblem } from './ranking';
 export interface Totals {
   personMinutes: Decimal | null;
   scaledCost: Decimal | null;
+  countedProblemCount: number;
   incompleteCount: number;
   /** Counted problems that have hours but no hourly rate. */
   missingRateCount: number;
@@ -30,6 +31,7 @@ export function calculateTotals(problems: readonly RankedProblem[]): Totals {
   return {
     personMinutes: sumDecimals(knownMinutes),
     scaledCost: sumDecimals(knownCosts),
+    countedProblemCount: counted.length,
     incompleteCount: problems.filter(({ figures }) => isIncomplete(figures)).length,
     missingRateCount: knownMinutes.length - knownCosts.length,
     heldBackCount: heldBack.length,

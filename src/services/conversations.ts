@@ -1,5 +1,5 @@
 import { isFinishedStatus, listConversationProblems } from '../lib/audits';
-import type { Conversation, ConversationId, DraftState } from '../lib/model';
+import type { Conversation, ConversationId, ConversationStatus, DraftState } from '../lib/model';
 import { getConversationKey, getRequiredRow, type Transaction } from '../storage/storage';
 import { updateAuditRow } from './audits';
 import type { Services } from './services';
@@ -52,13 +52,19 @@ export function saveDraft(
   );
 }
 
-export function discardDraft(services: Services, conversationId: ConversationId): Promise<void> {
+/** Restores `statusBeforeDraft` if it was done or skipped. */
+export function discardDraft(
+  services: Services,
+  conversationId: ConversationId,
+  statusBeforeDraft: ConversationStatus = 'not_started',
+): Promise<void> {
   return services.storage.runTransaction(async (transaction) => {
     const problems = listConversationProblems(
       await transaction.listRows('problems'),
       conversationId,
     );
-    const status = problems.length > 0 ? 'done' : 'not_started';
+    const defaultStatus = problems.length > 0 ? 'done' : 'not_started';
+    const status = isFinishedStatus(statusBeforeDraft) ? statusBeforeDraft : defaultStatus;
     await saveConversationRow(services, transaction, conversationId, { status, ...NO_DRAFT });
   });
 }

@@ -1,6 +1,11 @@
 import { findProblemRows } from '../lib/dependents';
 import type { Answer, ConversationId, KindCode, ProblemInput } from '../lib/model';
-import { deleteInDependencyOrder, getRequiredRow, updateRow } from '../storage/storage';
+import {
+  deleteInDependencyOrder,
+  getConversationKey,
+  getRequiredRow,
+  updateRow,
+} from '../storage/storage';
 import { getNextInstant } from '../utils/dates';
 import { markConversationDone } from './conversations';
 import { refreshDuplicatePairs } from './duplicates';
@@ -42,7 +47,7 @@ export function createProblem(
   });
 }
 
-/** Runs duplicate detection, and leaves every conversation and draft unchanged. */
+/** Runs duplicate detection. A kind that gains the problem is marked done if it was not started. */
 export function updateProblem(
   services: Services,
   problemId: string,
@@ -54,6 +59,10 @@ export function updateProblem(
       answers: removeBlankAnswers(input.answers),
       updatedAt: services.getNow().toISOString(),
     });
+    const problem = await getRequiredRow(transaction, 'problems', problemId);
+    const conversation = await transaction.getRow('conversations', getConversationKey(problem));
+    if (conversation?.status === 'not_started')
+      await markConversationDone(services, transaction, problem);
     const newPairCount = await refreshDuplicatePairs(services, transaction, problemId);
     return { problemId, newPairCount };
   });

@@ -103,6 +103,25 @@ test('"Nothing here" asks before it discards typed text', async ({ app }) => {
   await expect(app.getInput('Title')).toHaveValue('Half an answer');
 });
 
+test('skipping with a draft asks first, and marks the row', async ({ app }) => {
+  await app.enterValue('Title', 'Half an answer');
+  await app.tapButtons('Skip', 'Skip conversation');
+  await expect(app.getInput('Title')).toBeEmpty();
+  await app.tapButtons('Go back');
+  await expect(app.getButton(/^Duplicated work/)).toContainText('Unsaved draft');
+});
+
+test('typing and then clearing the text leaves a done kind done', async ({ app }) => {
+  await app.tapButtons('Nothing here');
+  await expect(app.getText('Manual transfer')).toBeVisible();
+  await app.tapButtons('Go back', /^Duplicated work/);
+  await app.enterValue('Title', 'x');
+  await app.enterValue('Title', '');
+  await app.tapButtons('Go back');
+  await waitForDatabaseIdle(app.page);
+  await expect(app.getButton(/^Duplicated work/)).toContainText('Done');
+});
+
 test('an audit that finds nothing takes 18 taps', async ({ app }) => {
   await app.tapButtons(...Array(16).fill('Nothing here'), 'Finish audit');
   await expect(app.getText('Complete')).toBeVisible();

@@ -1,4 +1,4 @@
-import { type Day, toLocalDay } from '../../utils/dates';
+import type { Day } from '../../utils/dates';
 import { compareStrings } from '../../utils/text';
 import type { EntryInput, FigureInput, FigureName, Improvement, ImprovementEntry } from '../model';
 
@@ -51,11 +51,12 @@ export function hasEditableDate(figure: FigureName, hours: string | null): boole
   return figure !== 'estimated' && hours !== null;
 }
 
-/** Returns `entry` with `input` applied. `recordedAt` is kept, because it breaks ties. */
+/**
+ * Returns `entry` with `input` applied. `recordedAt` is kept, because it breaks ties. A correction to
+ * "I don't know" also keeps `date`, so that an old check cannot displace a newer one.
+ */
 export function applyCorrection(entry: ImprovementEntry, input: EntryInput): ImprovementEntry {
-  if (hasEditableDate(entry.figure, input.hours)) return { ...entry, ...input };
-  const hadEditableDate = hasEditableDate(entry.figure, entry.hours);
-  const date = hadEditableDate ? toLocalDay(new Date(entry.recordedAt)) : entry.date;
+  const date = hasEditableDate(entry.figure, input.hours) ? input.date : entry.date;
   return { ...entry, ...input, date };
 }
 

@@ -68,7 +68,7 @@ export async function tourImprovements(app: AppDriver, inspectScreen: InspectScr
   await inspectScreen('improvement', 'History');
   await app.tapButtons(/^Next check/);
   await inspectScreen('next-check', 'On a date');
-  await app.tapButtons(/^Keep/, 'Re-check');
+  await app.tapButtons('Not now', 'Re-check');
   await app.enterValue('Hours saved a year', '5');
   await inspectScreen('re-check', 'What changed?');
   await app.tapButtons('Go back');

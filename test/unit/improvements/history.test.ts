@@ -78,6 +78,11 @@ describe('with two checks', () => {
     expect(await readImprovement()).toMatchObject({ currentHours: '20' });
   });
 
+  test('correcting the earlier to "I don\'t know" leaves the later one current', async () => {
+    await correctEntry(services, earlier.id, { hours: null, date: TODAY, note: null });
+    expect(await readImprovement()).toMatchObject({ currentHours: '20' });
+  });
+
   test('deleting the latest restores the earlier figure', async () => {
     await deleteEntry(services, later.id);
     expect(await readImprovement()).toMatchObject({ currentHours: '30', currentAt: '2026-11-01' });

@@ -111,6 +111,12 @@ describe('a saved problem', () => {
     expect(await readConversation()).toMatchObject(DRAFT_STATE);
   });
 
+  test('marks the kind that it moves to as done', async () => {
+    await updateProblem(services, problemId, buildProblemInput({ kindCode: 'rework' }));
+    const key = getConversationKey({ auditId, kindCode: 'rework' });
+    expect(await services.database.getRow('conversations', key)).toMatchObject({ status: 'done' });
+  });
+
   test('has an earlier createdAt than the next one, even if the clock goes back', async () => {
     services.setToday('2020-01-01');
     await createProblem(services, conversationId, buildProblemInput());
