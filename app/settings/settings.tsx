@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { FormProvider } from 'react-hook-form';
 
+import { BusyDialog } from '../../src/components/BusyDialog';
 import { Card } from '../../src/components/Card';
 import { CompanyFields, type CompanyFormValues } from '../../src/components/CompanyFields';
 import { FormPage } from '../../src/components/FormPage';
@@ -8,6 +9,7 @@ import { LinkRow } from '../../src/components/LinkRow';
 import { Notice } from '../../src/components/Notice';
 import { useToast } from '../../src/context/ToastContext';
 import { useAction } from '../../src/hooks/useAction';
+import { useBusyIndicator } from '../../src/hooks/useBusyIndicator';
 import { useFormatter } from '../../src/hooks/useFormatter';
 import { useSnapshot } from '../../src/hooks/useSnapshot';
 import { useUnsavedChangesGuard } from '../../src/hooks/useUnsavedChangesGuard';
@@ -23,6 +25,7 @@ export default function SettingsScreen(): ReactElement {
   const formatter = useFormatter();
   const runAction = useAction();
   const showToast = useToast();
+  const { busyLabel, runWithIndicator } = useBusyIndicator();
   const form = useValidatedForm<CompanyFormValues, CompanyInput>('company', {
     name: company.name,
     currency: company.currency,
@@ -33,7 +36,10 @@ export default function SettingsScreen(): ReactElement {
 
   const handleSave = form.handleSubmit((input) =>
     runAction(async (services) => {
-      await saveCompany(services, input);
+      const saveInput = (): Promise<void> => saveCompany(services, input);
+      // New working weeks rerun duplicate detection over every problem.
+      if (input.weeksPerYear === company.weeksPerYear) await saveInput();
+      else await runWithIndicator('Reworking the figures', saveInput);
       showToast('Settings saved');
       markSaved();
       navigation.goBack();
@@ -54,6 +60,7 @@ export default function SettingsScreen(): ReactElement {
           onPress={() => navigation.navigate('EraseData')}
         />
       </Card>
+      {busyLabel !== null && <BusyDialog title={busyLabel} />}
     </FormPage>
   );
 }

@@ -3,7 +3,7 @@ import memoizeOne from 'memoize-one';
 import { resolveHoldBack } from './duplicates/hold-back';
 import type { CostSettings } from './figures';
 import type { DuplicatePair, Problem, Snapshot } from './model';
-import { costProblems, type RankedProblem, rankProblems } from './ranking';
+import { assignRanks, type RankedProblem, sortByPriority } from './ranking';
 import { getCompany } from './snapshot';
 import { calculateTotals, type Totals } from './totals';
 
@@ -15,15 +15,18 @@ export interface ProblemAnalysis {
   openPairCount: number;
 }
 
+/** Memoized separately, because deciding a pair does not change the order. */
+const getSortedProblems = memoizeOne(sortByPriority);
+
 const analyzeTables = memoizeOne(
   (
     settings: CostSettings,
     problems: readonly Problem[],
     pairs: readonly DuplicatePair[],
   ): ProblemAnalysis => {
-    const costedProblems = costProblems(problems, settings);
-    const { heldBackIds, cycleRepresentativeIds } = resolveHoldBack(costedProblems, pairs);
-    const ranked = rankProblems(costedProblems, heldBackIds);
+    const sortedProblems = getSortedProblems(problems, settings);
+    const { heldBackIds, cycleRepresentativeIds } = resolveHoldBack(sortedProblems, pairs);
+    const ranked = assignRanks(sortedProblems, heldBackIds);
     return {
       ranked,
       byId: new Map(ranked.map((item) => [item.problem.id, item])),

@@ -32,19 +32,21 @@ function compareByPriority(a: CostedProblem, b: CostedProblem): number {
   );
 }
 
-export function costProblems(
+export function sortByPriority(
   problems: readonly Problem[],
   settings: CostSettings,
 ): CostedProblem[] {
-  return problems.map((problem) => ({ problem, figures: getFigures(problem, settings) }));
+  return problems
+    .map((problem) => ({ problem, figures: getFigures(problem, settings) }))
+    .sort(compareByPriority);
 }
 
-export function rankProblems(
-  problems: readonly CostedProblem[],
+export function assignRanks(
+  sortedProblems: readonly CostedProblem[],
   heldBackIds: ReadonlySet<string>,
 ): RankedProblem[] {
   let nextRank = 1;
-  return [...problems].sort(compareByPriority).map(({ problem, figures }) => {
+  return sortedProblems.map(({ problem, figures }) => {
     const isHeldBack = heldBackIds.has(problem.id);
     const rank = isHeldBack || isIncomplete(figures) ? null : nextRank++;
     return { problem, figures, rank, isHeldBack };

@@ -45,11 +45,12 @@ export function getRowKey<Table extends TableName>(
   table: Table,
   row: Partial<TableRows[Table]>,
 ): string {
+  if ('id' in row) return String(row.id);
   return KEY_COLUMNS[table].map((column) => row[column]).join(KEY_SEPARATOR);
 }
 
-export function getConversationKey(conversationId: ConversationId): string {
-  return getRowKey('conversations', conversationId);
+export function getConversationKey({ auditId, kindCode }: ConversationId): string {
+  return getRowKey('conversations', { auditId, kindCode });
 }
 
 export function createQueuedReader(reader: Reader, enqueue: Enqueue): Reader {

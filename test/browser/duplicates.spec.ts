@@ -7,8 +7,8 @@ test.beforeEach(async ({ app }) => {
 
 test('each side shows its audit, role, date and hours', async ({ app }) => {
   await expect(app.getRows('Annual hours')).toHaveText([
-    /Invoice re-entry.*Accounts office.*Accounts · 12 Jan 2026.*115\.0.*Counts/,
-    /Invoice reentry at dispatch.*Warehouse floor.*Warehouse · 19 Jan 2026.*76\.7.*Held back/,
+    /Invoice re-entry.*Accounts office.*Accounts.*12 Jan 2026.*115\.0.*Counts/,
+    /Invoice reentry at dispatch.*Warehouse floor.*Warehouse.*19 Jan 2026.*76\.7.*Held back/,
   ]);
 });
 

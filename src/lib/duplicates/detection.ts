@@ -98,13 +98,16 @@ function findMatchesInKind(
     .sort(compareByCreation)
     .map((problem) => getMatchCandidate(problem, settings));
   const matches: [MatchCandidate, MatchCandidate][] = [];
-  candidates.forEach((later, laterIndex) => {
-    const isLaterChanged = changedProblemIds.has(later.problem.id);
-    for (const earlier of candidates.slice(0, laterIndex)) {
-      const isChanged = isLaterChanged || changedProblemIds.has(earlier.problem.id);
-      if (isChanged && isLikelyDuplicate(earlier, later)) matches.push([earlier, later]);
+  const earlierCandidates: MatchCandidate[] = [];
+  const earlierChangedCandidates: MatchCandidate[] = [];
+  for (const candidate of candidates) {
+    const isChanged = changedProblemIds.has(candidate.problem.id);
+    for (const earlier of isChanged ? earlierCandidates : earlierChangedCandidates) {
+      if (isLikelyDuplicate(earlier, candidate)) matches.push([earlier, candidate]);
     }
-  });
+    earlierCandidates.push(candidate);
+    if (isChanged) earlierChangedCandidates.push(candidate);
+  }
   return matches;
 }
 

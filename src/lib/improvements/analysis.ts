@@ -15,6 +15,8 @@ export interface TrackedImprovement {
   isDue: boolean;
   /** The date of the latest check that gave a number. */
   lastCheckedAt: Day | null;
+  /** `lastCheckedAt`, or else the day of the confirmation, or else the day of creation. */
+  uncheckedSince: Day;
 }
 
 export interface ImprovementAnalysis {
@@ -34,24 +36,23 @@ function trackImprovement(
   today: Day,
 ): TrackedImprovement {
   const knownEntries = entries.filter(({ hours }) => hours !== null);
+  const lastCheckedAt = findEffectiveEntry(knownEntries, 'current')?.date ?? null;
   return {
     improvement,
     entries,
     status: getStatus(improvement),
     isDue: isCheckDue(improvement, today),
-    lastCheckedAt: findEffectiveEntry(knownEntries, 'current')?.date ?? null,
+    lastCheckedAt,
+    uncheckedSince:
+      lastCheckedAt ?? improvement.confirmedAt ?? toLocalDay(new Date(improvement.createdAt)),
   };
-}
-
-function getUncheckedSince({ improvement, lastCheckedAt }: TrackedImprovement): Day {
-  return lastCheckedAt ?? improvement.confirmedAt ?? toLocalDay(new Date(improvement.createdAt));
 }
 
 function compareByUrgency(a: TrackedImprovement, b: TrackedImprovement): number {
   return (
     Number(b.status === 'regressed') - Number(a.status === 'regressed') ||
     Number(b.isDue) - Number(a.isDue) ||
-    compareStrings(getUncheckedSince(a), getUncheckedSince(b)) ||
+    compareStrings(a.uncheckedSince, b.uncheckedSince) ||
     compareStrings(a.improvement.createdAt, b.improvement.createdAt)
   );
 }

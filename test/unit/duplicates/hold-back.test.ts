@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 
 import { resolveHoldBack } from '../../../src/lib/duplicates/hold-back';
-import { costProblems } from '../../../src/lib/ranking';
+import { sortByPriority } from '../../../src/lib/ranking';
 import { buildCompany, buildHoursFields, buildProblem } from '../../support/builders';
 
 /** Problem ids are single letters. The edge "ab" means that a pair keeps a and holds b back. */
@@ -15,7 +15,7 @@ function listCountedIds(hoursById, edges, state = 'open') {
     heldBackProblemId: heldBackId,
     state,
   }));
-  const { heldBackIds } = resolveHoldBack(costProblems(problems, buildCompany()), pairs);
+  const { heldBackIds } = resolveHoldBack(sortByPriority(problems, buildCompany()), pairs);
   return Object.keys(hoursById).filter((id) => !heldBackIds.has(id));
 }
 

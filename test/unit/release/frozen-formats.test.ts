@@ -8,24 +8,8 @@ import { createEmptyServices, importBackupText } from '../../support/test-servic
 const BACKUP_TEXT = readFileSync('test/fixtures/backup-v1.json', 'utf8');
 const DATABASE_FILE = readFileSync('test/fixtures/database-v1.sqlite');
 
-const {
-  company,
-  audits,
-  conversations,
-  problems,
-  duplicatePairs,
-  improvements,
-  improvementEntries,
-} = JSON.parse(BACKUP_TEXT);
-const EXPECTED_ROWS = {
-  companies: [company],
-  audits,
-  conversations,
-  problems,
-  duplicatePairs,
-  improvements,
-  improvementEntries,
-};
+const { app, schemaVersion, exportedAt, company, ...lists } = JSON.parse(BACKUP_TEXT);
+const EXPECTED_ROWS = { companies: [company], ...lists };
 
 test('a version 1 database opens whole', async () => {
   const database = await openSqliteStorage(await openSqlJsConnection(DATABASE_FILE));

@@ -17,4 +17,7 @@ function BrowserRoot(): ReactElement {
   return <Root openStorage={openStorage} device={browserDevice} />;
 }
 
+// SQLite starts in its worker during the first render. Root reports a failure to open.
+void getBrowserStorage();
+
 registerRootComponent(BrowserRoot);
