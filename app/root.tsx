@@ -27,7 +27,7 @@ interface RootProps {
 
 const PAPER_SETTINGS = { icon: PaperIcon };
 
-function StartupGate({
+function StartupContent({
   startup,
   retryStartup,
 }: ReturnType<typeof useStartup>): ReactElement | null {
@@ -70,7 +70,7 @@ export function Root({ openStorage, device }: RootProps): ReactElement {
         <ToastProvider>
           <KeyboardContainer>
             <PaperProvider theme={paperTheme} settings={PAPER_SETTINGS}>
-              <StartupGate startup={startup} retryStartup={retryStartup} />
+              <StartupContent startup={startup} retryStartup={retryStartup} />
             </PaperProvider>
           </KeyboardContainer>
         </ToastProvider>

@@ -7,7 +7,7 @@ import { Equation } from '../../src/components/Equation';
 import { LinkRow } from '../../src/components/LinkRow';
 import { Section } from '../../src/components/Section';
 import { useFormatter } from '../../src/hooks/useFormatter';
-import { listFigureWorths } from '../../src/lib/improvements/comparisons';
+import { listMoneyEquations } from '../../src/lib/improvements/comparisons';
 import { FIGURE_LABELS } from '../../src/lib/improvements/status';
 import type { Improvement } from '../../src/lib/model';
 import { describeAnnualHours } from '../../src/lib/problem-summaries';
@@ -28,8 +28,10 @@ export function LinkedProblem({
 }: LinkedProblemProps): ReactElement {
   const navigation = useAppNavigation();
   const formatter = useFormatter();
-  const worths =
-    figures.hourlyRate === null ? [] : listFigureWorths(improvement, figures.hourlyRate, formatter);
+  const moneyEquations =
+    figures.hourlyRate === null
+      ? []
+      : listMoneyEquations(improvement, figures.hourlyRate, formatter);
 
   return (
     <>
@@ -44,10 +46,10 @@ export function LinkedProblem({
           <AnswerRow question="Why it was done that way" answer={problem.why || NOT_ANSWERED} />
         </Card>
       </Section>
-      {worths.length > 0 && (
+      {moneyEquations.length > 0 && (
         <Section title="What the time is worth">
           <Card>
-            {worths.map(({ figure, equation }) => (
+            {moneyEquations.map(({ figure, equation }) => (
               <Equation
                 key={figure}
                 label={FIGURE_LABELS[figure]}

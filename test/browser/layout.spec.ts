@@ -6,7 +6,12 @@ import {
   listAccessibilityViolations,
   listHorizontalOverflows,
 } from './support/page-checks';
-import { tourFirstRun, tourImprovements, tourProblems, tourSettings } from './support/screen-tours';
+import {
+  visitFirstRunScreens,
+  visitImprovementScreens,
+  visitProblemScreens,
+  visitSettingsScreens,
+} from './support/screen-visits';
 
 const CONFIGURATIONS = [
   {
@@ -44,11 +49,16 @@ for (const { name, width, height, backup, textScale, listFaults } of CONFIGURATI
   test.describe(name, () => {
     test.use({ viewport: { width, height }, contextOptions: { reducedMotion: 'reduce' } });
 
-    for (const runTour of [tourFirstRun, tourProblems, tourImprovements, tourSettings]) {
-      test(runTour.name, async ({ app, page }) => {
-        if (runTour !== tourFirstRun) await app.restoreBackup(backup);
+    for (const visitScreens of [
+      visitFirstRunScreens,
+      visitProblemScreens,
+      visitImprovementScreens,
+      visitSettingsScreens,
+    ]) {
+      test(visitScreens.name, async ({ app, page }) => {
+        if (visitScreens !== visitFirstRunScreens) await app.restoreBackup(backup);
 
-        await runTour(app, async (screenName, readyText) => {
+        await visitScreens(app, async (screenName, readyText) => {
           await expect(app.getText(readyText)).toBeVisible();
           if (textScale) await enlargeText(page, textScale);
           expect.soft(await listFaults(page), screenName).toEqual([]);

@@ -10,7 +10,7 @@ import { listFigureEntries } from './history';
 import { FIGURE_LABELS, getFigureHours } from './status';
 import { sumFigures } from './totals';
 
-export interface FigureWorth {
+export interface MoneyEquation {
   figure: FigureName;
   equation: string;
 }
@@ -73,16 +73,16 @@ export function listCaveats(tracked: TrackedImprovement, formatter: Formatter): 
   ].filter(isNotNull);
 }
 
-export function listFigureWorths(
+export function listMoneyEquations(
   improvement: Improvement,
   hourlyRate: DecimalString,
   { formatExact, formatMoney }: Formatter,
-): FigureWorth[] {
+): MoneyEquation[] {
   return FIGURE_NAMES.flatMap((figure) => {
     const hours = getFigureHours(improvement, figure);
     if (hours === null) return [];
-    const worth = formatMoney(new Decimal(hours).times(hourlyRate));
-    return [{ figure, equation: `${formatExact(hours)} × ${formatExact(hourlyRate)} = ${worth}` }];
+    const money = formatMoney(new Decimal(hours).times(hourlyRate));
+    return [{ figure, equation: `${formatExact(hours)} × ${formatExact(hourlyRate)} = ${money}` }];
   });
 }
 

@@ -2,7 +2,7 @@ import { analyzeImprovements } from '../../../src/lib/improvements/analysis';
 import {
   listCaveats,
   listComparisons,
-  listFigureWorths,
+  listMoneyEquations,
   listProblemWarnings,
 } from '../../../src/lib/improvements/comparisons';
 import {
@@ -104,7 +104,7 @@ test('the history is ordered by date, newest first', () => {
 
 test('the worth of each known figure shows its working', () => {
   const improvement = buildImprovement([], { confirmedHours: '162.5' });
-  expect(listFigureWorths(improvement, '18.75', formatter)).toEqual([
+  expect(listMoneyEquations(improvement, '18.75', formatter)).toEqual([
     { figure: 'confirmed', equation: '162.5 × 18.75 = £3,046.88' },
   ]);
 });

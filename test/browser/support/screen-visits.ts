@@ -4,7 +4,7 @@ import type { AppDriver } from './app-driver';
 /** Called once for each screen or dialog, after `readyText` has appeared. */
 type InspectScreen = (name: string, readyText: string | RegExp) => Promise<void>;
 
-export async function tourFirstRun(app: AppDriver, inspectScreen: InspectScreen) {
+export async function visitFirstRunScreens(app: AppDriver, inspectScreen: InspectScreen) {
   await app.page.goto('/');
   await app.tapButtons('Save');
   await inspectScreen('setup', 'Company name cannot be blank');
@@ -35,7 +35,7 @@ export async function tourFirstRun(app: AppDriver, inspectScreen: InspectScreen)
   }
 }
 
-export async function tourProblems(app: AppDriver, inspectScreen: InspectScreen) {
+export async function visitProblemScreens(app: AppDriver, inspectScreen: InspectScreen) {
   await inspectScreen('home', 'Lost to friction each year');
   await app.tapButtons(/^Audits/);
   await inspectScreen('audits', /of 16/);
@@ -57,7 +57,7 @@ export async function tourProblems(app: AppDriver, inspectScreen: InspectScreen)
   await inspectScreen('problem-edit', 'Disruption');
 }
 
-export async function tourImprovements(app: AppDriver, inspectScreen: InspectScreen) {
+export async function visitImprovementScreens(app: AppDriver, inspectScreen: InspectScreen) {
   await app.tapButtons(/^Improvements/);
   await inspectScreen('improvements', /^Like for like/);
   await app.tapButtons(/^Go through/);
@@ -79,7 +79,7 @@ export async function tourImprovements(app: AppDriver, inspectScreen: InspectScr
   await inspectScreen('problem-picker', 'Choose a problem');
 }
 
-export async function tourSettings(app: AppDriver, inspectScreen: InspectScreen) {
+export async function visitSettingsScreens(app: AppDriver, inspectScreen: InspectScreen) {
   await app.tapButtons(/^Reports & backup/);
   await inspectScreen('reports', 'Share PDF report');
   await app.pickFile('Import backup', JSON.stringify(buildBackup()));
