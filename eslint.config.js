@@ -31,7 +31,7 @@ const isolationZones = [
   },
   {
     target: ['./index.ts', './app', './src'],
-    from: ['./dev', './test', './bench', './scripts'],
+    from: ['./dev', './test', './bench'],
     message: 'The release must build without development tooling.',
   },
   {
@@ -56,7 +56,7 @@ module.exports = defineConfig([
   { ignores: ['**/dist/', '**/.expo/', 'android/', 'ios/', 'test-results/', 'coverage/'] },
   expoConfig,
   {
-    files: ['**/*.js', 'bench/**', 'plugins/**', 'scripts/**', 'test/**'],
+    files: ['**/*.js', 'bench/**', 'plugins/**', 'test/**'],
     languageOptions: { globals: globals.node },
   },
   {
