@@ -1,3 +1,4 @@
+import kinds from '../../assets/friction-kinds.json';
 import { waitForDatabaseIdle } from './support/database-faults';
 import { expect, test } from './support/fixtures';
 
@@ -123,7 +124,11 @@ test('typing and then clearing the text leaves a done kind done', async ({ app }
 });
 
 test('an audit that finds nothing takes 18 taps', async ({ app }) => {
-  await app.tapButtons(...Array(16).fill('Nothing here'), 'Finish audit');
+  for (const { name } of kinds) {
+    await expect(app.getText(name)).toBeVisible();
+    await app.tapButtons('Nothing here');
+  }
+  await app.tapButtons('Finish audit');
   await expect(app.getText('Complete')).toBeVisible();
 });
 
