@@ -22,7 +22,9 @@ export function ToastProvider({ children }: PropsWithChildren): ReactElement {
   useEffect(() => {
     if (toast === null) return;
     AccessibilityInfo.announceForAccessibility(toast.message);
-    const timeoutId = setTimeout(() => setToast(null), DURATIONS_MS[toast.tone]);
+    // The timeout can fire after a newer toast is requested and before that toast is rendered.
+    const hideIfCurrent = (): void => setToast((current) => (current === toast ? null : current));
+    const timeoutId = setTimeout(hideIfCurrent, DURATIONS_MS[toast.tone]);
     return () => clearTimeout(timeoutId);
   }, [toast]);
 
