@@ -34,7 +34,6 @@ export const colors = {
   input: '#212747',
   inset: 'rgba(2, 6, 23, 0.35)',
   track: 'rgba(255, 255, 255, 0.1)',
-  pressed: 'rgba(255, 255, 255, 0.16)',
   headerButton: 'rgba(15, 23, 42, 0.28)',
 } as const;
 

@@ -10,7 +10,7 @@ import { ScrollBody } from '../../src/components/ScrollBody';
 import { useAuditActions } from '../../src/hooks/useAuditActions';
 import { useFormatter } from '../../src/hooks/useFormatter';
 import { useSnapshot } from '../../src/hooks/useSnapshot';
-import { describeRoleAndDate, listKindProgress, summarizeAudits } from '../../src/lib/audits';
+import { describeRoleAndDate, isFinishedStatus, listKindProgress } from '../../src/lib/audits';
 import type { KindCode } from '../../src/lib/model';
 import { NO_PROBLEM_FILTER } from '../../src/lib/problem-filter';
 import { updateProblemFilter } from '../../src/store/filters';
@@ -30,11 +30,13 @@ export default function ConversationListScreen(): ReactElement {
     [navigation, auditId],
   );
 
-  const summary = summarizeAudits(snapshot).find(({ audit }) => audit.id === auditId);
-  if (!summary) return <DeletedRecord />;
+  const audit = snapshot.audits.find(({ id }) => id === auditId);
+  if (!audit) return <DeletedRecord />;
 
   const progress = listKindProgress(snapshot, auditId);
   const problems = snapshot.problems.filter((problem) => problem.auditId === auditId);
+  const finishedKindCount = progress.filter(({ status }) => isFinishedStatus(status)).length;
+  const summary = { audit, finishedKindCount, problemCount: problems.length };
 
   function handleSeeProblems(): void {
     updateProblemFilter({ ...NO_PROBLEM_FILTER, auditId });
@@ -77,12 +79,12 @@ export default function ConversationListScreen(): ReactElement {
   return (
     <Page
       header={{
-        title: summary.audit.title,
-        subtitle: describeRoleAndDate(summary.audit, formatter),
+        title: audit.title,
+        subtitle: describeRoleAndDate(audit, formatter),
         onBack: navigation.goBack,
         action: { label: 'Edit', onPress: () => navigation.navigate('AuditForm', { auditId }) },
       }}
-      footer={summary.audit.status === 'complete' ? completeFooter : draftFooter}
+      footer={audit.status === 'complete' ? completeFooter : draftFooter}
     >
       <ScrollBody>
         <AuditProgress summary={summary} formatter={formatter} />

@@ -1,12 +1,7 @@
-import {
-  createContext,
-  type PropsWithChildren,
-  type ReactElement,
-  useContext,
-  useEffect,
-  useState,
-} from 'react';
+import { type PropsWithChildren, type ReactElement, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+
+import { createRequiredContext } from './create-required-context';
 
 interface TapPosition {
   pageX: number;
@@ -18,7 +13,10 @@ type BlockSecondTap = (position: TapPosition) => void;
 const DOUBLE_TAP_TIMEOUT_MS = 350;
 const DOUBLE_TAP_RADIUS = 24;
 
-const DoubleTapContext = createContext<BlockSecondTap | null>(null);
+const [DoubleTapContext, useDoubleTapGuard] =
+  createRequiredContext<BlockSecondTap>('DoubleTapContext');
+
+export { useDoubleTapGuard };
 
 /**
  * Briefly covers the position of a tap with a transparent view. The first tap often replaces the
@@ -29,7 +27,10 @@ export function DoubleTapGuard({ children }: PropsWithChildren): ReactElement {
 
   useEffect(() => {
     if (position === null) return;
-    const timeoutId = setTimeout(() => setPosition(null), DOUBLE_TAP_TIMEOUT_MS);
+    // The timeout can fire after a newer tap and before that tap's overlay is rendered.
+    const clearIfCurrent = (): void =>
+      setPosition((current) => (current === position ? null : current));
+    const timeoutId = setTimeout(clearIfCurrent, DOUBLE_TAP_TIMEOUT_MS);
     return () => clearTimeout(timeoutId);
   }, [position]);
 
@@ -44,12 +45,6 @@ export function DoubleTapGuard({ children }: PropsWithChildren): ReactElement {
       )}
     </DoubleTapContext>
   );
-}
-
-export function useDoubleTapGuard(): BlockSecondTap {
-  const blockSecondTap = useContext(DoubleTapContext);
-  if (!blockSecondTap) throw new Error('useDoubleTapGuard requires a DoubleTapGuard ancestor');
-  return blockSecondTap;
 }
 
 const styles = StyleSheet.create({

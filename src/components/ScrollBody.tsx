@@ -1,10 +1,8 @@
 import {
-  createContext,
   type PropsWithChildren,
   type ReactElement,
   type RefObject,
   useCallback,
-  useContext,
   useRef,
 } from 'react';
 import {
@@ -17,13 +15,14 @@ import {
 } from 'react-native';
 
 import { spacing } from '../theme';
+import { createRequiredContext } from './create-required-context';
 
 type ViewRef = RefObject<View | null>;
 type ScrollIntoView = (viewRef: ViewRef) => void;
 
 const SCROLL_EVENT_THROTTLE_MS = 50;
 
-const ScrollContext = createContext<ScrollIntoView | null>(null);
+const [ScrollContext, useScrollIntoView] = createRequiredContext<ScrollIntoView>('ScrollContext');
 
 /** A page's scrolling content. It keeps the active field visible when the keyboard opens. */
 export function ScrollBody({ children }: PropsWithChildren): ReactElement {
@@ -77,8 +76,7 @@ export function ScrollBody({ children }: PropsWithChildren): ReactElement {
 
 /** Returns a ref for a view, and a function that scrolls the least distance that shows that view. */
 export function useScrollTarget(): { targetRef: ViewRef; scrollToTarget: () => void } {
-  const scrollIntoView = useContext(ScrollContext);
-  if (!scrollIntoView) throw new Error('useScrollTarget requires a ScrollBody ancestor');
+  const scrollIntoView = useScrollIntoView();
   const targetRef = useRef<View>(null);
   const scrollToTarget = useCallback(() => scrollIntoView(targetRef), [scrollIntoView]);
   return { targetRef, scrollToTarget };

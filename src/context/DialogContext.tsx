@@ -1,7 +1,7 @@
 import { type PropsWithChildren, type ReactElement, useCallback, useEffect, useState } from 'react';
 
 import { type DialogMessage, MessageDialog } from '../components/MessageDialog';
-import { createRequiredContext } from './create-required-context';
+import { createRequiredContext } from '../components/create-required-context';
 
 /** Resolves to true if the user confirms, and to false if the dialog closes in any other way. */
 type ShowDialog = (message: DialogMessage) => Promise<boolean>;

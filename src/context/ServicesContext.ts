@@ -1,4 +1,4 @@
 import type { Services } from '../services/services';
-import { createRequiredContext } from './create-required-context';
+import { createRequiredContext } from '../components/create-required-context';
 
 export const [ServicesContext, useServices] = createRequiredContext<Services>('ServicesContext');

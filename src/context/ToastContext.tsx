@@ -2,7 +2,7 @@ import { type PropsWithChildren, type ReactElement, useCallback, useEffect, useS
 import { AccessibilityInfo } from 'react-native';
 
 import { Toast, type ToastTone } from '../components/Toast';
-import { createRequiredContext } from './create-required-context';
+import { createRequiredContext } from '../components/create-required-context';
 
 type ShowToast = (message: string, tone?: ToastTone) => void;
 
