@@ -1,5 +1,10 @@
 import sample from '../../dev/sample/wholesaler.json';
-import { failNextCommit, getCommitCount, reloadBeforeCommit } from './support/database-faults';
+import {
+  failNextCommit,
+  failNextStatement,
+  getCommitCount,
+  reloadBeforeCommit,
+} from './support/database-faults';
 import { expect, test } from './support/fixtures';
 import { prepareWriteAction, WRITE_ACTIONS } from './support/write-actions';
 
@@ -21,6 +26,18 @@ test.describe('a failed write shows an error, keeps the form, and can be retried
       await expect(app.getText(action.expectedText)).toBeVisible();
     });
   }
+});
+
+test('a write can be retried after one of its statements fails', async ({ app, page }) => {
+  const action = WRITE_ACTIONS.find(({ name }) => name === 'record a figure');
+  await prepareWriteAction(app, action);
+  await failNextStatement(page);
+  await app.tapButtons(action.button);
+  await expect(app.getText(/could not be saved/)).toBeVisible();
+
+  await app.tapButtons(action.button);
+
+  await expect(app.getText(action.expectedText)).toBeVisible();
 });
 
 test.describe('a double tap writes once', () => {

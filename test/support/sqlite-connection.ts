@@ -6,7 +6,11 @@ export async function openSqlJsConnection(bytes?: Uint8Array) {
   const database = new Database(bytes && Uint8Array.from(bytes));
   return {
     execAsync: async (sql) => void database.exec(sql),
-    runAsync: async (sql, params) => database.run(sql, params),
+    // sql.js frees its statements in export(), so each execution prepares a new one.
+    prepareAsync: async (sql) => ({
+      executeAsync: async (params) => database.run(sql, params),
+      finalizeAsync: async () => undefined,
+    }),
     async getFirstAsync(sql, params) {
       const statement = database.prepare(sql, params);
       const row = statement.step() ? statement.getAsObject() : null;

@@ -3,6 +3,7 @@ import { createSerialQueue } from '../../utils/queue';
 import { createQueuedReader, type Storage, TABLE_NAMES, type Transaction } from '../storage';
 import type { SqlConnection } from './connection';
 import { migrateDatabase } from './migrations';
+import { createCachingExecutor } from './statement-cache';
 import { buildDeleteSql, buildGetSql, buildListSql, buildUpsertSql } from './statements';
 
 const CONNECTION_PRAGMAS = `
@@ -14,6 +15,8 @@ const CONNECTION_PRAGMAS = `
   PRAGMA temp_store = MEMORY;`;
 
 function createTransaction(connection: SqlConnection): Transaction {
+  const executeSql = createCachingExecutor(connection);
+
   /** The result has only the tables that `sql` selects. */
   async function selectTables(sql: string, params: string[]): Promise<Snapshot> {
     const row = await connection.getFirstAsync<Record<string, string>>(sql, params);
@@ -32,12 +35,8 @@ function createTransaction(connection: SqlConnection): Transaction {
       return tables[table];
     },
     readSnapshot: () => selectTables(buildListSql(TABLE_NAMES), []),
-    async saveRows(table, rows) {
-      await connection.runAsync(buildUpsertSql(table), [JSON.stringify(rows)]);
-    },
-    async deleteRows(table, keys) {
-      await connection.runAsync(buildDeleteSql(table), [JSON.stringify(keys)]);
-    },
+    saveRows: (table, rows) => executeSql(buildUpsertSql(table), [JSON.stringify(rows)]),
+    deleteRows: (table, keys) => executeSql(buildDeleteSql(table), [JSON.stringify(keys)]),
   };
 }
 

@@ -17,6 +17,21 @@ export async function failNextCommit(page: Page) {
   });
 }
 
+/** Replaces the parameter of the next prepared statement with malformed JSON. */
+export async function failNextStatement(page: Page) {
+  await waitForDatabaseIdle(page);
+  await page.evaluate(() => {
+    const { postMessage } = Worker.prototype;
+    Worker.prototype.postMessage = function (message) {
+      if (message.type === 'run') {
+        Worker.prototype.postMessage = postMessage;
+        message.data.bindParams[0] = '[';
+      }
+      postMessage.call(this, message);
+    };
+  });
+}
+
 /** Runs `startWrite`, drops its COMMIT, and reloads the page with the transaction still open. */
 export async function reloadBeforeCommit(page: Page, startWrite: () => Promise<void>) {
   await waitForDatabaseIdle(page);
