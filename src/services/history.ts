@@ -5,7 +5,7 @@ import {
   hasEditableDate,
 } from '../lib/improvements/history';
 import { isCheckDue } from '../lib/improvements/status';
-import type { EntryInput, FigureName, ImprovementEntry } from '../lib/model';
+import type { EntryInput, FigureName, Improvement, ImprovementEntry } from '../lib/model';
 import { getRequiredRow, type Reader, type Transaction, updateRow } from '../storage/storage';
 import { type Day, getNextInstant, toLocalDay } from '../utils/dates';
 import type { Services } from './services';
@@ -28,63 +28,75 @@ export async function listEntries(
   return allEntries.filter((entry) => entry.improvementId === improvementId);
 }
 
-/** Every change to an improvement's history calls this in the same transaction. */
+/** Call this in the same transaction as a correction or a deletion of an entry. */
 async function syncStoredFigures(transaction: Transaction, improvementId: string): Promise<void> {
   const figures = deriveStoredFigures(await listEntries(transaction, improvementId));
   await updateRow(transaction, 'improvements', improvementId, figures);
 }
 
-async function clearDueCheck(
-  transaction: Transaction,
-  improvementId: string,
-  today: Day,
-): Promise<void> {
-  const improvement = await getRequiredRow(transaction, 'improvements', improvementId);
-  if (isCheckDue(improvement, today)) {
-    await transaction.saveRows('improvements', [{ ...improvement, nextCheckAt: null }]);
+async function createEntries(
+  services: Services,
+  reader: Reader,
+  newEntries: readonly NewEntry[],
+): Promise<ImprovementEntry[]> {
+  const now = services.getNow();
+  const instants = (await reader.listRows('improvementEntries')).map(
+    ({ recordedAt }) => recordedAt,
+  );
+  const entries: ImprovementEntry[] = [];
+  for (const { improvementId, figure, hours, date, note } of newEntries) {
+    const recordedAt = getNextInstant(now, instants);
+    instants.push(recordedAt);
+    entries.push({
+      id: services.createId(),
+      improvementId,
+      figure,
+      hours,
+      date: hasEditableDate(figure, hours) ? date : toLocalDay(now),
+      note,
+      recordedAt,
+    });
   }
+  return entries;
 }
 
-/** Adds a history entry inside `transaction`. A check that becomes current clears a due check. */
-export async function appendEntry(
+/**
+ * Saves `improvement` with `newEntries` added to its history, inside `transaction`.
+ * A check that becomes the current figure clears a due check.
+ */
+export async function saveWithNewEntries(
   services: Services,
   transaction: Transaction,
-  { improvementId, figure, hours, date, note }: NewEntry,
+  improvement: Improvement,
+  newEntries: readonly NewEntry[],
 ): Promise<RecordResult> {
-  const now = services.getNow();
-  const today = toLocalDay(now);
-  const allEntries = await transaction.listRows('improvementEntries');
-  const existingInstants = allEntries.map(({ recordedAt }) => recordedAt);
-  const entry: ImprovementEntry = {
-    id: services.createId(),
-    improvementId,
-    figure,
-    hours,
-    date: hasEditableDate(figure, hours) ? date : today,
-    note,
-    recordedAt: getNextInstant(now, existingInstants),
-  };
-  await transaction.saveRows('improvementEntries', [entry]);
-  await syncStoredFigures(transaction, improvementId);
+  const addedEntries = await createEntries(services, transaction, newEntries);
+  const history = [...(await listEntries(transaction, improvement.id)), ...addedEntries];
+  const addedCheck = addedEntries.find(({ figure }) => figure === 'current');
+  const isCheckCurrent = addedCheck === findEffectiveEntry(history, 'current');
+  const clearsDueCheck = isCheckCurrent && isCheckDue(improvement, toLocalDay(services.getNow()));
 
-  const effectiveEntry = findEffectiveEntry(await listEntries(transaction, improvementId), figure);
-  const isBackdated = effectiveEntry?.id !== entry.id;
-  if (figure === 'current' && !isBackdated) await clearDueCheck(transaction, improvementId, today);
-  return { isBackdated };
+  await transaction.saveRows('improvements', [
+    {
+      ...improvement,
+      ...deriveStoredFigures(history),
+      nextCheckAt: clearsDueCheck ? null : improvement.nextCheckAt,
+    },
+  ]);
+  await transaction.saveRows('improvementEntries', addedEntries);
+  return { isBackdated: addedCheck !== undefined && !isCheckCurrent };
 }
 
-/** If `nextCheckAt` is given, it is scheduled in the same transaction. */
+/** If `nextCheckAt` is given, it must be after today, and is scheduled in the same transaction. */
 export function recordEntry(
   services: Services,
   newEntry: NewEntry,
   nextCheckAt?: Day,
 ): Promise<RecordResult> {
   return services.storage.runTransaction(async (transaction) => {
-    const result = await appendEntry(services, transaction, newEntry);
-    if (nextCheckAt) {
-      await updateRow(transaction, 'improvements', newEntry.improvementId, { nextCheckAt });
-    }
-    return result;
+    const stored = await getRequiredRow(transaction, 'improvements', newEntry.improvementId);
+    const improvement = { ...stored, nextCheckAt: nextCheckAt ?? stored.nextCheckAt };
+    return saveWithNewEntries(services, transaction, improvement, [newEntry]);
   });
 }
 

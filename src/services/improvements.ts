@@ -1,5 +1,5 @@
 import { deriveStoredFigures, isFigureChanged } from '../lib/improvements/history';
-import { FIGURE_NAMES, type ImprovementInput } from '../lib/model';
+import { FIGURE_NAMES, type Improvement, type ImprovementInput } from '../lib/model';
 import {
   deleteInDependencyOrder,
   getRequiredRow,
@@ -7,29 +7,29 @@ import {
   updateRow,
 } from '../storage/storage';
 import type { Day } from '../utils/dates';
-import { appendEntry, listEntries, type RecordResult } from './history';
+import { listEntries, type RecordResult, saveWithNewEntries } from './history';
 import type { Services } from './services';
 
 export interface ImprovementSaveResult extends RecordResult {
   improvementId: string;
 }
 
-async function appendChangedFigures(
+/** Adds a history entry for each figure that changed, and none for a blank or unchanged figure. */
+async function saveWithChangedFigures(
   services: Services,
   transaction: Transaction,
-  improvementId: string,
+  improvement: Improvement,
   input: ImprovementInput,
 ): Promise<ImprovementSaveResult> {
+  const improvementId = improvement.id;
   const entries = await listEntries(transaction, improvementId);
-  let isBackdated = false;
-  for (const figure of FIGURE_NAMES) {
+  const newEntries = FIGURE_NAMES.flatMap((figure) => {
     const { hours, date } = input[figure];
-    if (hours === undefined || !isFigureChanged(entries, figure, { hours, date })) continue;
-    const newEntry = { improvementId, figure, hours, date, note: null };
-    const result = await appendEntry(services, transaction, newEntry);
-    isBackdated ||= result.isBackdated;
-  }
-  return { improvementId, isBackdated };
+    if (hours === undefined || !isFigureChanged(entries, figure, { hours, date })) return [];
+    return [{ improvementId, figure, hours, date, note: null }];
+  });
+  const result = await saveWithNewEntries(services, transaction, improvement, newEntries);
+  return { improvementId, ...result };
 }
 
 export function createImprovement(
@@ -37,25 +37,20 @@ export function createImprovement(
   input: ImprovementInput,
 ): Promise<ImprovementSaveResult> {
   const { problemId, description, notes } = input;
-  return services.storage.runTransaction(async (transaction) => {
-    const id = services.createId();
-    const createdAt = services.getNow().toISOString();
-    await transaction.saveRows('improvements', [
-      {
-        id,
-        problemId,
-        description,
-        ...deriveStoredFigures([]),
-        notes,
-        nextCheckAt: null,
-        createdAt,
-      },
-    ]);
-    return appendChangedFigures(services, transaction, id, input);
-  });
+  const improvement = {
+    id: services.createId(),
+    problemId,
+    description,
+    ...deriveStoredFigures([]),
+    notes,
+    nextCheckAt: null,
+    createdAt: services.getNow().toISOString(),
+  };
+  return services.storage.runTransaction((transaction) =>
+    saveWithChangedFigures(services, transaction, improvement, input),
+  );
 }
 
-/** Adds a history entry for each figure that changed, and none for a blank or unchanged figure. */
 export function updateImprovement(
   services: Services,
   improvementId: string,
@@ -63,8 +58,13 @@ export function updateImprovement(
 ): Promise<ImprovementSaveResult> {
   const { problemId, description, notes } = input;
   return services.storage.runTransaction(async (transaction) => {
-    await updateRow(transaction, 'improvements', improvementId, { problemId, description, notes });
-    return appendChangedFigures(services, transaction, improvementId, input);
+    const stored = await getRequiredRow(transaction, 'improvements', improvementId);
+    return saveWithChangedFigures(
+      services,
+      transaction,
+      { ...stored, problemId, description, notes },
+      input,
+    );
   });
 }
 

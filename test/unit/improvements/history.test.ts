@@ -130,3 +130,10 @@ test('the edit form adds no entry for an unchanged "I don\'t know"', async () =>
   await submitForm({ current: { hours: null, date: '2027-02-01' } });
   expect(await readEntries()).toHaveLength(1);
 });
+
+test('entries that are saved together have distinct recordedAt values', async () => {
+  const figure = { hours: '5', date: TODAY };
+  await submitForm({ estimated: figure, confirmed: figure, current: figure });
+  const instants = (await readEntries()).map(({ recordedAt }) => recordedAt);
+  expect(new Set(instants).size).toBe(3);
+});
