@@ -19,9 +19,13 @@ import { getCompany } from '../../src/lib/snapshot';
 import { saveCompany } from '../../src/services/company';
 import { useAppNavigation } from '../routes';
 
+/** With fewer problems, duplicate detection ends sooner than a busy indicator could be read. */
+const MIN_SLOW_PROBLEM_COUNT = 500;
+
 export default function SettingsScreen(): ReactElement {
   const navigation = useAppNavigation();
-  const company = getCompany(useSnapshot());
+  const snapshot = useSnapshot();
+  const company = getCompany(snapshot);
   const formatter = useFormatter();
   const runAction = useAction();
   const showToast = useToast();
@@ -38,8 +42,11 @@ export default function SettingsScreen(): ReactElement {
     runAction(async (services) => {
       const saveInput = (): Promise<void> => saveCompany(services, input);
       // New working weeks rerun duplicate detection over every problem.
-      if (input.weeksPerYear === company.weeksPerYear) await saveInput();
-      else await runWithIndicator('Reworking the figures', saveInput);
+      const isSlow =
+        input.weeksPerYear !== company.weeksPerYear &&
+        snapshot.problems.length >= MIN_SLOW_PROBLEM_COUNT;
+      if (isSlow) await runWithIndicator('Reworking the figures', saveInput);
+      else await saveInput();
       showToast('Settings saved');
       markSaved();
       navigation.goBack();

@@ -1,7 +1,5 @@
-import { DEFAULT_CURRENCY } from '../../config';
 import { getRequiredValue, groupByKey } from '../../utils/collections';
 import type { CostSettings } from '../figures';
-import { createFormatter } from '../formatter';
 import type { DuplicatePair, Problem } from '../model';
 import { compareByCreation } from '../ranking';
 import {
@@ -29,14 +27,6 @@ export interface PairChanges {
 
 type DerivedPairFields = Pick<DuplicatePair, 'reasons' | 'heldBackProblemId'>;
 
-/** Stored reasons use a fixed locale, so a backup is identical on every device. */
-const STORED_REASON_FORMATTER = createFormatter({
-  languageTag: 'en-GB',
-  decimalSeparator: '.',
-  groupSeparator: ',',
-  currencyCode: DEFAULT_CURRENCY,
-});
-
 export function listPairsOfProblems(
   pairs: readonly DuplicatePair[],
   problemIds: ReadonlySet<string>,
@@ -55,7 +45,7 @@ export function getUnorderedPairKey(idA: string, idB: string): string {
 
 function derivePairFields(a: MatchCandidate, b: MatchCandidate): DerivedPairFields {
   return {
-    reasons: listMatchReasons(a, b, STORED_REASON_FORMATTER),
+    reasons: listMatchReasons(a, b),
     heldBackProblemId: selectHeldBackProblem(a, b).id,
   };
 }

@@ -1,5 +1,5 @@
 import { HOURS_MATCH_RATIO } from '../../config';
-import { normalizeText } from '../../utils/text';
+import { joinWithAnd, normalizeText } from '../../utils/text';
 import type { Decimal } from '../decimal';
 import { type CostSettings, type Figures, getAnnualHours, getFigures } from '../figures';
 import type { Formatter } from '../formatter';
@@ -20,6 +20,7 @@ const WORD_JOINERS = /['\-\u2010\u00AD]/g;
 const WORD = /[\p{L}\p{N}][\p{L}\p{M}\p{N}]*/gu;
 
 const TITLE_REASON_PREFIX = 'Shared title words: ';
+const HOURS_REASON = 'Annual hours within 20%';
 
 /** Keyed by Figures, whose identity changes when the problem or the settings change. */
 const candidateCache = new WeakMap<Figures, MatchCandidate>();
@@ -80,22 +81,27 @@ export function selectHeldBackProblem(a: CostedProblem, b: CostedProblem): Probl
   return minutesA.lessThan(minutesB) ? a.problem : b.problem;
 }
 
-export function listMatchReasons(
-  a: MatchCandidate,
-  b: MatchCandidate,
-  formatter: Formatter,
-): string[] {
+/** The reasons contain no figures, so that new working weeks do not make every stored pair stale. */
+export function listMatchReasons(a: MatchCandidate, b: MatchCandidate): string[] {
   const reasons: string[] = [];
   if (a.problem.kindCode === b.problem.kindCode) reasons.push('Same kind');
   if (hasMatchingTitles(a, b)) {
     reasons.push(TITLE_REASON_PREFIX + listSharedWords(a, b).join(', '));
   }
-  if (hasMatchingHours(a, b)) {
-    const hoursA = formatter.formatRounded(getAnnualHours(a.figures));
-    const hoursB = formatter.formatRounded(getAnnualHours(b.figures));
-    reasons.push(`Annual hours within 20%: ${hoursA} and ${hoursB}`);
-  }
+  if (hasMatchingHours(a, b)) reasons.push(HOURS_REASON);
   return reasons;
+}
+
+/** Returns the reasons for display, with both problems' hours. */
+export function describeMatchReasons(
+  a: MatchCandidate,
+  b: MatchCandidate,
+  formatter: Formatter,
+): string[] {
+  const hours = [a, b].map(({ figures }) => formatter.formatRounded(getAnnualHours(figures)));
+  return listMatchReasons(a, b).map((reason) =>
+    reason === HOURS_REASON ? `${reason}: ${joinWithAnd(hours)}` : reason,
+  );
 }
 
 /** Reads the stored reasons, which detection refreshes whenever either problem changes. */

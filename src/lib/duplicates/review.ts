@@ -7,7 +7,12 @@ import { describeAnnualHours } from '../problem-summaries';
 import type { RankedProblem } from '../ranking';
 import { getAudit, getCompany } from '../snapshot';
 import { listPairsOfProblems } from './detection';
-import { getMatchCandidate, hasTitleReason, isLikelyDuplicate, listMatchReasons } from './matching';
+import {
+  describeMatchReasons,
+  getMatchCandidate,
+  hasTitleReason,
+  isLikelyDuplicate,
+} from './matching';
 
 export interface PairSide extends RankedProblem {
   audit: Audit;
@@ -16,7 +21,7 @@ export interface PairSide extends RankedProblem {
 export interface PairReview {
   pair: DuplicatePair;
   sides: PairSide[];
-  /** Formatted for the device's locale, unlike `pair.reasons`. */
+  /** Includes the figures, unlike `pair.reasons`. */
   reasons: string[];
   /** Says which figures count and why. */
   outcome: string;
@@ -86,7 +91,7 @@ export function buildPairReview(
   return {
     pair,
     sides,
-    reasons: isLikelyDuplicate(a, b) ? listMatchReasons(a, b, formatter) : [NO_LONGER_ALIKE],
+    reasons: isLikelyDuplicate(a, b) ? describeMatchReasons(a, b, formatter) : [NO_LONGER_ALIKE],
     outcome: sentences.join(' ') || 'Both count.',
   };
 }

@@ -123,9 +123,16 @@ test('a change of working weeks reruns detection', async () => {
   await addProblemInNewAudit(services, { title: 'Weekly hour' });
   await addProblemInNewAudit(services, { title: 'Fixed total', ...buildHoursFields('60') });
   await saveCompany(services, buildCompanyInput({ weeksPerYear: 48 }));
-  expect(listPairs()).toMatchObject([
-    { reasons: ['Same kind', 'Annual hours within 20%: 48.0 and 60.0'] },
-  ]);
+  expect(listPairs()).toMatchObject([{ reasons: ['Same kind', 'Annual hours within 20%'] }]);
+});
+
+test('a change of working weeks does not rewrite a pair that still matches', async () => {
+  await addProblemInNewAudit(services, { title: 'Filing' });
+  await addProblemInNewAudit(services, { title: 'Sorting' });
+  const pairsBefore = listPairs();
+  await saveCompany(services, buildCompanyInput({ weeksPerYear: 48 }));
+  expect(pairsBefore).toHaveLength(1);
+  expect(listPairs()).toBe(pairsBefore);
 });
 
 test('the review lists matching titles before matching hours', async () => {
@@ -135,7 +142,7 @@ test('the review lists matching titles before matching hours', async () => {
   const { open } = listPairsForReview(services.storage.getSnapshot());
   expect(open.map(({ reasons }) => reasons[1])).toEqual([
     'Shared title words: filing',
-    'Annual hours within 20%: 46.0 and 46.0',
+    'Annual hours within 20%',
   ]);
 });
 

@@ -4,7 +4,7 @@ import {
   hasMatchingHours,
   hasMatchingTitles,
   isLikelyDuplicate,
-  listMatchReasons,
+  describeMatchReasons,
   selectHeldBackProblem,
 } from '../../../src/lib/duplicates/matching';
 import { buildCompany, buildHoursFields, buildProblem, formatter } from '../../support/builders';
@@ -86,7 +86,7 @@ test.each([
 
 test('the reasons give the shared words and both figures', () => {
   expect(
-    listMatchReasons(
+    describeMatchReasons(
       ...buildCandidates(buildHoursFields('100'), buildHoursFields('90')),
       formatter,
     ),

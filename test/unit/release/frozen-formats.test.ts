@@ -19,6 +19,13 @@ test('a version 1 database opens whole', async () => {
 
 test('a version 1 backup imports whole', async () => {
   const services = await createEmptyServices();
+  // An import refreshes each pair's reasons, which are stored without the hours.
+  const duplicatePairs = lists.duplicatePairs.map((pair) => ({
+    ...pair,
+    reasons: pair.reasons.map((reason) => reason.replace(/(?<=within 20%):.*/, '')),
+  }));
+
   await importBackupText(services, BACKUP_TEXT);
-  expect(services.storage.getSnapshot()).toMatchObject(EXPECTED_ROWS);
+
+  expect(services.storage.getSnapshot()).toMatchObject({ ...EXPECTED_ROWS, duplicatePairs });
 });
