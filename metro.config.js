@@ -1,11 +1,12 @@
 const path = require('node:path');
 
 const escapeRegExp = require('escape-string-regexp');
-const { getDefaultConfig } = require('expo/metro-config');
+
+const { createBaseConfig } = require('./metro.base');
 
 const DEVELOPMENT_DIRECTORIES = ['dev', 'test', 'bench'];
 
-const config = getDefaultConfig(__dirname);
+const config = createBaseConfig(__dirname);
 
 // A phone bundle that imports any code, data or asset from these directories fails to build.
 const blockedPatterns = DEVELOPMENT_DIRECTORIES.map(

@@ -1,5 +1,8 @@
 // Import this module only through use-deferred-screens, so that it stays out of start-up.
 
+// On a first launch, this has Home ready by the time that Company setup is saved.
+import './navigator';
+
 export { default as AuditForm } from './audits/audit-form';
 export { default as AuditList } from './audits/audit-list';
 export { default as ConversationList } from './audits/conversation-list';

@@ -9,7 +9,7 @@ import { DoubleTapGuard } from '../src/components/DoubleTapGuard';
 import { ErrorBoundary } from '../src/components/ErrorBoundary';
 import { ErrorPage } from '../src/components/ErrorPage';
 import { KeyboardContainer } from '../src/components/KeyboardContainer';
-import { PaperIcon } from '../src/components/PaperIcon';
+import { renderPaperIcon } from '../src/components/render-paper-icon';
 import { DialogProvider } from '../src/context/DialogContext';
 import { ServicesContext } from '../src/context/ServicesContext';
 import { ToastProvider } from '../src/context/ToastContext';
@@ -17,7 +17,7 @@ import { useStartup } from '../src/hooks/useStartup';
 import type { Device } from '../src/services/services';
 import type { Storage } from '../src/storage/storage';
 import { paperTheme } from '../src/theme';
-import { Navigator } from './navigator';
+import { Screens } from './screens';
 
 /** Supplied by an entry point. Both must keep their identity between renders. */
 interface RootProps {
@@ -25,7 +25,7 @@ interface RootProps {
   device: Device;
 }
 
-const PAPER_SETTINGS = { icon: PaperIcon };
+const PAPER_SETTINGS = { icon: renderPaperIcon };
 
 function StartupContent({
   startup,
@@ -52,7 +52,7 @@ function StartupContent({
           <ErrorBoundary>
             <DialogProvider>
               <DialogBackground>
-                <Navigator />
+                <Screens />
               </DialogBackground>
             </DialogProvider>
           </ErrorBoundary>

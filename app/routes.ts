@@ -5,7 +5,6 @@ import type { ConversationId, FigureName } from '../src/lib/model';
 import type { ProblemNumberField } from '../src/lib/workings';
 
 export type RouteParams = {
-  CompanySetup: undefined;
   Home: undefined;
   AuditList: undefined;
   AuditForm: { auditId?: string };

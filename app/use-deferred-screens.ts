@@ -7,13 +7,12 @@ import { MONOSPACE_FONT } from '../src/theme';
 import { waitForPaint } from '../src/utils/paint';
 import type { DeferredRouteName } from './routes';
 
-type DeferredScreens = Record<DeferredRouteName, ComponentType>;
+export type DeferredScreens = Record<DeferredRouteName, ComponentType>;
 
 async function loadDeferredScreens(): Promise<DeferredScreens> {
   await waitForPaint();
   const [screens] = await Promise.all([
     import('./deferred-screens'),
-    loadValidation(),
     loadFonts({ [MONOSPACE_FONT]: SpaceMono_400Regular }),
   ]);
   return screens;
@@ -25,7 +24,12 @@ export function useDeferredScreens(): DeferredScreens | null {
   const [loadError, setLoadError] = useState<Error | null>(null);
 
   useEffect(() => {
-    loadDeferredScreens().then(setScreens, setLoadError);
+    // Validation loads last, because a screen can open without it.
+    loadDeferredScreens()
+      .then(setScreens)
+      .then(waitForPaint)
+      .then(loadValidation)
+      .catch(setLoadError);
   }, []);
 
   // The error boundary displays the failure and offers a retry.

@@ -1,6 +1,6 @@
-const { getDefaultConfig } = require('expo/metro-config');
+const { createBaseConfig } = require('../metro.base');
 
-const config = getDefaultConfig(__dirname);
+const config = createBaseConfig(__dirname);
 
 // expo-sqlite runs as WebAssembly in a browser.
 config.resolver.assetExts.push('wasm');

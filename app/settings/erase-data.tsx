@@ -34,7 +34,7 @@ export default function EraseDataScreen(): ReactElement {
   const company = getCompany(snapshot);
   const isNameMatching = normalizeText(typedName) === normalizeText(company.name);
 
-  // The navigator switches to first run as soon as the company is gone.
+  // Screens switches to first run as soon as the company is gone.
   function handleErase(): Promise<void> {
     return runAction(async (services) => {
       await runWithIndicator('Erasing', () => eraseAllData(services));

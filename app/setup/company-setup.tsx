@@ -32,7 +32,7 @@ export default function CompanySetupScreen(): ReactElement {
     weeksPerYear: String(DEFAULT_WEEKS_PER_YEAR),
   });
 
-  // The navigator switches to Home as soon as a company exists.
+  // Screens switches to Home as soon as a company exists.
   const handleSave = form.handleSubmit((input) =>
     runAction((services) => saveCompany(services, input)),
   );

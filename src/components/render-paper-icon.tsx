@@ -16,7 +16,8 @@ const IONICON_NAMES: Record<string, IconName> = {
   'menu-up': 'caret-up',
 };
 
-export function PaperIcon({ name, size, color }: PaperIconProps): ReactElement | null {
+/** Paper calls this as a plain function, so it cannot be a component or use hooks. */
+export function renderPaperIcon({ name, size, color }: PaperIconProps): ReactElement | null {
   const ioniconName = IONICON_NAMES[name];
   return ioniconName ? <Icon name={ioniconName} size={size} color={color} /> : null;
 }
