@@ -64,6 +64,13 @@ test('Android backup is off', () => {
   expect(readGeneratedFile(MAIN_MANIFEST)).toContain('android:allowBackup="false"');
 });
 
+test('Android excludes the database from a device-to-device transfer', () => {
+  const [, resourcePath] = /dataExtractionRules="@(.+?)"/.exec(readGeneratedFile(MAIN_MANIFEST));
+  expect(readGeneratedFile(`android/app/src/main/res/${resourcePath}.xml`)).toMatch(
+    /<device-transfer>\s*<exclude domain="file" path="\." \/>/,
+  );
+});
+
 test.each(['debug', 'debugOptimized'])('the Android %s build can reach Metro', (sourceSet) => {
   const manifest = readGeneratedFile(`android/app/src/${sourceSet}/AndroidManifest.xml`);
   expect(manifest).toContain('android:name="android.permission.INTERNET" tools:node="replace"');
