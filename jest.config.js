@@ -18,6 +18,13 @@ module.exports = {
     ...['android', 'ios'].map((platform) => ({
       displayName: platform,
       preset: `jest-expo/${platform}`,
+      // As in the bundles, React Compiler runs on the project's files and not on libraries.
+      transform: {
+        '^(?!.*node_modules).*\\.tsx?$': [
+          'babel-jest',
+          { caller: { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true } },
+        ],
+      },
       transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED_PACKAGE_PREFIXES.join('|')})`],
       testMatch: ['<rootDir>/test/phone/**/*.test.{ts,tsx}'],
     })),

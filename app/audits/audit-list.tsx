@@ -1,22 +1,23 @@
 import type { ReactElement } from 'react';
 
-import { AppText } from '../../src/components/AppText';
-import { AuditProgress } from '../../src/components/AuditProgress';
+import { AuditRow } from '../../src/components/AuditRow';
 import { Button } from '../../src/components/Button';
-import { Card } from '../../src/components/Card';
 import { EmptyState } from '../../src/components/EmptyState';
-import { Column } from '../../src/components/Layout';
 import { ListBody } from '../../src/components/ListBody';
 import { Page } from '../../src/components/Page';
 import { useFormatter } from '../../src/hooks/useFormatter';
 import { useSnapshot } from '../../src/hooks/useSnapshot';
-import { describeRoleAndDate, summarizeAudits } from '../../src/lib/audits';
+import { summarizeAudits } from '../../src/lib/audits';
 import { useAppNavigation } from '../routes';
 
 export default function AuditListScreen(): ReactElement {
   const navigation = useAppNavigation();
   const snapshot = useSnapshot();
   const formatter = useFormatter();
+
+  function handleOpen(auditId: string): void {
+    navigation.navigate('ConversationList', { auditId });
+  }
 
   return (
     <Page
@@ -37,15 +38,7 @@ export default function AuditListScreen(): ReactElement {
           />
         }
         renderItem={(summary) => (
-          <Card
-            onPress={() => navigation.navigate('ConversationList', { auditId: summary.audit.id })}
-          >
-            <Column>
-              <AppText variant="strong">{summary.audit.title}</AppText>
-              <AppText variant="detail">{describeRoleAndDate(summary.audit, formatter)}</AppText>
-            </Column>
-            <AuditProgress summary={summary} formatter={formatter} />
-          </Card>
+          <AuditRow {...summary} formatter={formatter} onOpen={handleOpen} />
         )}
       />
     </Page>

@@ -28,7 +28,9 @@ function findDraftState(
 function KindConversation({ auditId, kindCode }: ConversationId): ReactElement {
   const navigation = useAppNavigation();
   const snapshot = useSnapshot();
-  const draftState = findDraftState(snapshot, { auditId, kindCode });
+  const [draftState, setDraftState] = useState(() =>
+    findDraftState(snapshot, { auditId, kindCode }),
+  );
   const [isAddingProblem, setIsAddingProblem] = useState(draftState !== undefined);
   // Incrementing this key remounts ScriptSteps with an empty form.
   const [formKey, setFormKey] = useState(0);
@@ -42,6 +44,7 @@ function KindConversation({ auditId, kindCode }: ConversationId): ReactElement {
   }
 
   function handleDraftEnded(): void {
+    setDraftState(undefined);
     setIsAddingProblem(false);
     setFormKey(formKey + 1);
   }

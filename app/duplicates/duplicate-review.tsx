@@ -56,6 +56,14 @@ export default function DuplicateReviewScreen(): ReactElement {
     });
   }
 
+  function handleDecideLater(pairId: string): void {
+    setPostponedIds((ids) => [...ids, pairId]);
+  }
+
+  function handleOpenProblem(id: string): void {
+    navigation.navigate('ProblemDetail', { problemId: id });
+  }
+
   const emptyState =
     tab === 'open' && open.length > 0 ? (
       <EmptyState
@@ -102,9 +110,9 @@ export default function DuplicateReviewScreen(): ReactElement {
           <PairCard
             review={buildPairReview(pair, snapshot, formatter)}
             formatter={formatter}
-            onOpenProblem={(id) => navigation.navigate('ProblemDetail', { problemId: id })}
-            onChangeState={(state) => handleChangeState(pair.id, state)}
-            onDecideLater={() => setPostponedIds([...postponedIds, pair.id])}
+            onOpenProblem={handleOpenProblem}
+            onChangeState={handleChangeState}
+            onDecideLater={handleDecideLater}
           />
         )}
       />

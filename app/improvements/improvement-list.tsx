@@ -34,6 +34,7 @@ export default function ImprovementListScreen(): ReactElement {
   );
 
   const analysis = analyzeImprovements(snapshot, today);
+  const problemsById = analyzeProblems(snapshot).byId;
   const dueCount = filterImprovements(analysis.ordered, 'due').length;
   const hasProblems = snapshot.problems.length > 0;
   const header = { title: 'Improvements', onBack: navigation.goBack };
@@ -110,7 +111,7 @@ export default function ImprovementListScreen(): ReactElement {
         renderItem={(tracked) => (
           <ImprovementRow
             tracked={tracked}
-            linkedProblem={analyzeProblems(snapshot).byId.get(tracked.improvement.problemId)}
+            linkedProblem={problemsById.get(tracked.improvement.problemId)}
             today={today}
             formatter={formatter}
             onOpen={handleOpen}

@@ -1,6 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, type TextProps } from 'react-native';
-import { Text } from 'react-native-paper';
+import { StyleSheet, Text, type TextProps } from 'react-native';
 
 import { colors, type TextVariant, typography } from '../theme';
 
@@ -38,7 +37,13 @@ export function AppText({
 
 const styles = StyleSheet.create({
   ...typography,
-  base: { color: colors.text, flexShrink: 1, maxWidth: '100%' },
+  base: {
+    color: colors.text,
+    flexShrink: 1,
+    maxWidth: '100%',
+    textAlign: 'left',
+    writingDirection: 'ltr',
+  },
   detail: { ...typography.detail, color: colors.textSecondary },
   label: { ...typography.label, color: colors.textMuted },
   centered: { textAlign: 'center' },

@@ -2,23 +2,21 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { PAIR_STATE_LABELS, type PairReview } from '../lib/duplicates/review';
-import { getAnnualHours } from '../lib/figures';
 import type { Formatter } from '../lib/formatter';
 import type { PairState } from '../lib/model';
-import { colors, radii, spacing } from '../theme';
+import { colors } from '../theme';
 import { AppText } from './AppText';
-import { Badge } from './Badge';
 import { Button, ButtonRow } from './Button';
 import { Card } from './Card';
 import { Column, Row } from './Layout';
-import { Touchable } from './Touchable';
+import { PairSideCard } from './PairSideCard';
 
 interface PairCardProps {
   review: PairReview;
   formatter: Formatter;
   onOpenProblem: (problemId: string) => void;
-  onChangeState: (state: PairState) => void;
-  onDecideLater: () => void;
+  onChangeState: (pairId: string, state: PairState) => void;
+  onDecideLater: (pairId: string) => void;
 }
 
 export function PairCard({
@@ -33,31 +31,13 @@ export function PairCard({
     <Card>
       {pair.state !== 'open' && <AppText variant="strong">{PAIR_STATE_LABELS[pair.state]}</AppText>}
       <Row style={styles.sides}>
-        {sides.map(({ problem, figures, isHeldBack, audit }) => (
-          <Touchable key={problem.id} onPress={() => onOpenProblem(problem.id)} style={styles.side}>
-            <View style={styles.sideHeading}>
-              <AppText variant="strong">{problem.title}</AppText>
-              <AppText variant="detail" numberOfLines={3}>
-                {audit.title}
-              </AppText>
-              {audit.respondentRole !== null && (
-                <AppText variant="label" numberOfLines={3}>
-                  {audit.respondentRole}
-                </AppText>
-              )}
-              <AppText variant="label">{formatter.formatDay(audit.date)}</AppText>
-            </View>
-            <View>
-              <AppText variant="label">Annual hours</AppText>
-              <AppText variant="title">{formatter.formatRounded(getAnnualHours(figures))}</AppText>
-            </View>
-            <Row>
-              <Badge
-                label={isHeldBack ? 'Held back' : 'Counts'}
-                tone={isHeldBack ? 'warning' : 'success'}
-              />
-            </Row>
-          </Touchable>
+        {sides.map((side) => (
+          <PairSideCard
+            key={side.problem.id}
+            side={side}
+            formatter={formatter}
+            onOpen={onOpenProblem}
+          />
         ))}
       </Row>
       <View>
@@ -83,19 +63,19 @@ export function PairCard({
               label="Same problem"
               variant="outlined"
               flexGrow={1}
-              onPress={() => onChangeState('same')}
+              onPress={() => onChangeState(pair.id, 'same')}
             />
             <Button
               label="Different"
               variant="outlined"
               flexGrow={2}
-              onPress={() => onChangeState('different')}
+              onPress={() => onChangeState(pair.id, 'different')}
             />
           </ButtonRow>
-          <Button label="Decide later" variant="text" onPress={onDecideLater} />
+          <Button label="Decide later" variant="text" onPress={() => onDecideLater(pair.id)} />
         </Column>
       ) : (
-        <Button label="Reopen" variant="outlined" onPress={() => onChangeState('open')} />
+        <Button label="Reopen" variant="outlined" onPress={() => onChangeState(pair.id, 'open')} />
       )}
     </Card>
   );
@@ -103,12 +83,4 @@ export function PairCard({
 
 const styles = StyleSheet.create({
   sides: { alignItems: 'stretch' },
-  side: {
-    flex: 1,
-    gap: spacing.sm,
-    padding: spacing.md,
-    borderRadius: radii.small,
-    backgroundColor: colors.inset,
-  },
-  sideHeading: { flexGrow: 1, gap: 2 },
 });

@@ -24,15 +24,16 @@ export function Touchable({
   role = 'button',
   onPress,
   isDisabled = false,
-  isDoubleTapBlocked = role === 'button',
+  isDoubleTapBlocked,
   style,
   ...pressableProps
 }: TouchableProps): ReactElement {
   const blockSecondTap = useDoubleTapGuard();
 
   function handlePress({ nativeEvent: { pageX, pageY } }: GestureResponderEvent): void {
+    const shouldBlock = isDoubleTapBlocked ?? role === 'button';
     // A press from a keyboard or a screen reader has no position.
-    if (isDoubleTapBlocked && pageX !== undefined) blockSecondTap({ pageX, pageY });
+    if (shouldBlock && pageX !== undefined) blockSecondTap({ pageX, pageY });
     onPress();
   }
 

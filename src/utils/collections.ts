@@ -18,6 +18,11 @@ export function getRequiredValue<Value>(map: ReadonlyMap<string, Value>, key: st
   return value;
 }
 
+/** Compares by identity, in order. */
+export function hasSameItems<Item>(a: readonly Item[], b: readonly Item[]): boolean {
+  return a.length === b.length && a.every((item, index) => item === b[index]);
+}
+
 export function isNotNull<Value>(value: Value | null): value is Value {
   return value !== null;
 }

@@ -1,6 +1,6 @@
 import memoizeOne from 'memoize-one';
 
-import { groupByKey } from '../../utils/collections';
+import { groupByKey, hasSameItems } from '../../utils/collections';
 import { type Day, toLocalDay } from '../../utils/dates';
 import { compareStrings } from '../../utils/text';
 import type { Improvement, ImprovementEntry, Snapshot } from '../model';
@@ -30,6 +30,9 @@ export interface ImprovementAnalysis {
 
 export type ImprovementFilter = 'all' | 'due' | ImprovementStatus;
 
+/** Keeps the identity of an unchanged improvement's result, so that its list row does not render again. */
+const trackedCache = new WeakMap<Improvement, { today: Day; tracked: TrackedImprovement }>();
+
 function trackImprovement(
   improvement: Improvement,
   entries: readonly ImprovementEntry[],
@@ -46,6 +49,20 @@ function trackImprovement(
     uncheckedSince:
       lastCheckedAt ?? improvement.confirmedAt ?? toLocalDay(new Date(improvement.createdAt)),
   };
+}
+
+function getTrackedImprovement(
+  improvement: Improvement,
+  entries: readonly ImprovementEntry[],
+  today: Day,
+): TrackedImprovement {
+  const cached = trackedCache.get(improvement);
+  if (cached?.today === today && hasSameItems(cached.tracked.entries, entries))
+    return cached.tracked;
+
+  const tracked = trackImprovement(improvement, entries, today);
+  trackedCache.set(improvement, { today, tracked });
+  return tracked;
 }
 
 function compareByUrgency(a: TrackedImprovement, b: TrackedImprovement): number {
@@ -65,7 +82,7 @@ const analyzeTables = memoizeOne(
   ): ImprovementAnalysis => {
     const entriesByImprovementId = groupByKey(entries, (entry) => entry.improvementId);
     const ordered = improvements
-      .map((item) => trackImprovement(item, entriesByImprovementId.get(item.id) ?? [], today))
+      .map((item) => getTrackedImprovement(item, entriesByImprovementId.get(item.id) ?? [], today))
       .sort(compareByUrgency);
     return {
       ordered,
