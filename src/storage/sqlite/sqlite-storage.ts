@@ -35,8 +35,8 @@ function createTransaction(connection: SqlConnection): Transaction {
       return tables[table];
     },
     readSnapshot: () => selectTables(buildListSql(TABLE_NAMES), []),
-    saveRows: (table, rows) => executeSql(buildUpsertSql(table), [JSON.stringify(rows)]),
-    deleteRows: (table, keys) => executeSql(buildDeleteSql(table), [JSON.stringify(keys)]),
+    saveRows: (table, rows) => executeSql(buildUpsertSql(table), JSON.stringify(rows)),
+    deleteRows: (table, keys) => executeSql(buildDeleteSql(table), JSON.stringify(keys)),
   };
 }
 

@@ -1,4 +1,7 @@
-import { createCachingExecutor } from '../../../src/storage/sqlite/statement-cache';
+import {
+  createCachingExecutor,
+  MAX_CACHED_PARAMETER_LENGTH,
+} from '../../../src/storage/sqlite/statement-cache';
 
 let statement;
 let prepareAsync;
@@ -11,14 +14,19 @@ beforeEach(() => {
 });
 
 test('prepares each distinct statement once', async () => {
-  for (const sql of ['first', 'second', 'first']) await executeSql(sql, []);
+  for (const sql of ['first', 'second', 'first']) await executeSql(sql, '[]');
   expect(prepareAsync.mock.calls).toEqual([['first'], ['second']]);
+});
+
+test('finalizes a statement after a large parameter', async () => {
+  await executeSql('first', 'x'.repeat(MAX_CACHED_PARAMETER_LENGTH + 1));
+  expect(statement.finalizeAsync).toHaveBeenCalledTimes(1);
 });
 
 describe('a statement that fails', () => {
   beforeEach(async () => {
     statement.executeAsync.mockRejectedValueOnce(new Error('SQLITE_FULL'));
-    await expect(executeSql('first', [])).rejects.toThrow('SQLITE_FULL');
+    await expect(executeSql('first', '[]')).rejects.toThrow('SQLITE_FULL');
   });
 
   test('is finalized', () => {
@@ -26,7 +34,7 @@ describe('a statement that fails', () => {
   });
 
   test('is prepared again on its next use', async () => {
-    await executeSql('first', []);
+    await executeSql('first', '[]');
     expect(prepareAsync).toHaveBeenCalledTimes(2);
   });
 });
