@@ -62,41 +62,42 @@ async function createEntries(
 
 /**
  * Saves `improvement` with `newEntries` added to its history, inside `transaction`.
- * A check that becomes the current figure clears a due check.
+ * A check that becomes the current figure clears a due check. `nextCheckAt` schedules a new one.
  */
 export async function saveWithNewEntries(
   services: Services,
   transaction: Transaction,
   improvement: Improvement,
   newEntries: readonly NewEntry[],
+  nextCheckAt?: Day,
 ): Promise<RecordResult> {
   const addedEntries = await createEntries(services, transaction, newEntries);
   const history = [...(await listEntries(transaction, improvement.id)), ...addedEntries];
-  const addedCheck = addedEntries.find(({ figure }) => figure === 'current');
-  const isCheckCurrent = addedCheck === findEffectiveEntry(history, 'current');
+  const currentEntry = findEffectiveEntry(history, 'current');
+  const hasNewCheck = addedEntries.some(({ figure }) => figure === 'current');
+  const isCheckCurrent = addedEntries.some((entry) => entry === currentEntry);
   const clearsDueCheck = isCheckCurrent && isCheckDue(improvement, toLocalDay(services.getNow()));
 
   await transaction.saveRows('improvements', [
     {
       ...improvement,
       ...deriveStoredFigures(history),
-      nextCheckAt: clearsDueCheck ? null : improvement.nextCheckAt,
+      nextCheckAt: nextCheckAt ?? (clearsDueCheck ? null : improvement.nextCheckAt),
     },
   ]);
   await transaction.saveRows('improvementEntries', addedEntries);
-  return { isBackdated: addedCheck !== undefined && !isCheckCurrent };
+  return { isBackdated: hasNewCheck && !isCheckCurrent };
 }
 
-/** If `nextCheckAt` is given, it must be after today, and is scheduled in the same transaction. */
+/** If `nextCheckAt` is given, it is scheduled in the same transaction. */
 export function recordEntry(
   services: Services,
   newEntry: NewEntry,
   nextCheckAt?: Day,
 ): Promise<RecordResult> {
   return services.storage.runTransaction(async (transaction) => {
-    const stored = await getRequiredRow(transaction, 'improvements', newEntry.improvementId);
-    const improvement = { ...stored, nextCheckAt: nextCheckAt ?? stored.nextCheckAt };
-    return saveWithNewEntries(services, transaction, improvement, [newEntry]);
+    const improvement = await getRequiredRow(transaction, 'improvements', newEntry.improvementId);
+    return saveWithNewEntries(services, transaction, improvement, [newEntry], nextCheckAt);
   });
 }
 

@@ -38,8 +38,8 @@ test('an early check keeps the scheduled date', async () => {
   expect(await readNextCheck()).toBe(FUTURE_DAY);
 });
 
-test('a due check can schedule the next one', async () => {
+test.each([TODAY, FUTURE_DAY])('a due check can schedule the next one for %s', async (day) => {
   const check = { improvementId, figure: 'current', hours: '20', date: TODAY, note: null };
-  await recordEntry(driver.services, check, FUTURE_DAY);
-  expect(await readNextCheck()).toBe(FUTURE_DAY);
+  await recordEntry(driver.services, check, day);
+  expect(await readNextCheck()).toBe(day);
 });
