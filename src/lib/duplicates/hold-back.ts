@@ -18,6 +18,14 @@ function addEdge(graph: Graph, sourceId: string, targetId: string): void {
   else graph.set(sourceId, [targetId]);
 }
 
+function reverseGraph(graph: Graph): Graph {
+  const reversedGraph: Graph = new Map();
+  for (const [sourceId, targetIds] of graph) {
+    for (const targetId of targetIds) addEdge(reversedGraph, targetId, sourceId);
+  }
+  return reversedGraph;
+}
+
 /** Breadth-first search. The result includes `startIds`. */
 function findReachableIds(graph: Graph, startIds: readonly string[]): Set<string> {
   const reachableIds = new Set(startIds);
@@ -38,20 +46,21 @@ export function resolveHoldBack(
   pairs: readonly DuplicatePair[],
 ): HoldBack {
   const graph: Graph = new Map();
-  const reversedGraph: Graph = new Map();
+  const heldBackIds = new Set<string>();
   for (const pair of pairs) {
     if (pair.state === 'different') continue;
     const keptId = getOtherProblemId(pair, pair.heldBackProblemId);
     addEdge(graph, keptId, pair.heldBackProblemId);
-    addEdge(reversedGraph, pair.heldBackProblemId, keptId);
+    heldBackIds.add(pair.heldBackProblemId);
   }
 
-  const heldBackIds = new Set(reversedGraph.keys());
   const rootIds = [...graph.keys()].filter((id) => !heldBackIds.has(id));
   const resolvedIds = findReachableIds(graph, rootIds);
   const unresolvedProblems = problems
     .filter(({ problem }) => heldBackIds.has(problem.id) && !resolvedIds.has(problem.id))
     .sort(compareByHours);
+  // Every ancestor of an unresolved problem is also unresolved.
+  const reversedGraph = reverseGraph(new Map([...graph].filter(([id]) => !resolvedIds.has(id))));
 
   const cycleRepresentativeIds = new Set<string>();
   for (const { problem } of unresolvedProblems) {
