@@ -1,11 +1,11 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Calendar, en, registerTranslation } from 'react-native-paper-dates';
 
 import { spacing } from '../theme';
 import { type Day, toLocalDate, toLocalDay } from '../utils/dates';
+import { waitForPaint } from '../utils/paint';
 import { Button } from './Button';
-import { Deferred } from './Deferred';
 import { Dialog } from './Dialog';
 
 interface CalendarDialogProps {
@@ -41,6 +41,13 @@ export function CalendarDialog({
   // The calendar indexes months from the system date, so its range must include the current year.
   const requiredYears = [selectedDate.getFullYear(), new Date().getFullYear()];
 
+  // The dialog is drawn before the calendar. Deferred is unsuitable for a render this long, because
+  // other updates restart it.
+  const [isPainted, setIsPainted] = useState(false);
+  useEffect(() => {
+    void waitForPaint().then(() => setIsPainted(true));
+  }, []);
+
   function handleChange({ date }: { date: Date | undefined }): void {
     if (date) onSelect(toLocalDay(date));
     onClose();
@@ -54,7 +61,7 @@ export function CalendarDialog({
       actions={<Button label="Cancel" variant="outlined" onPress={onClose} />}
     >
       <View style={styles.calendar}>
-        <Deferred>
+        {isPainted && (
           <Calendar
             mode="single"
             locale={CALENDAR_LOCALE}
@@ -68,7 +75,7 @@ export function CalendarDialog({
             }}
             onChange={handleChange}
           />
-        </Deferred>
+        )}
       </View>
     </Dialog>
   );
