@@ -1,7 +1,9 @@
 import { Decimal } from 'decimal.js';
 
-// The default precision of 20 digits is too low for the product of the largest allowed inputs.
-Decimal.set({ precision: 64, rounding: Decimal.ROUND_HALF_UP });
+/** The default of 20 digits is too low for the product of the largest allowed inputs. */
+const PRECISION = 64;
+
+Decimal.set({ precision: PRECISION, rounding: Decimal.ROUND_HALF_UP });
 
 export { Decimal };
 
@@ -16,10 +18,14 @@ export function findMaxDecimal(values: readonly Decimal.Value[]): Decimal {
   return values.reduce<Decimal>((max, value) => Decimal.max(max, value), new Decimal(0));
 }
 
-/** Orders larger values first and `null` last. */
-export function compareDescending(a: Decimal | null, b: Decimal | null): number {
-  if (a === null) return b === null ? 0 : 1;
-  return b === null ? -1 : b.comparedTo(a);
+/**
+ * Encodes a non-negative `value` so that string order is exactly numeric order, with `null` lowest.
+ * Use it for repeated comparisons: each comparison method of Decimal copies its argument.
+ */
+export function toSortKey(value: Decimal | null): string {
+  if (value === null) return '';
+  const integerDigitCount = Math.max(value.e + 1, 1);
+  return '0'.repeat(PRECISION - integerDigitCount) + value.toFixed();
 }
 
 /** Returns `value / max` as a float, for drawing bars and charts only. */

@@ -1,5 +1,5 @@
 import { MINUTES_PER_HOUR, MONTHS_PER_YEAR, WORKING_DAYS_PER_WEEK } from '../config';
-import { Decimal } from './decimal';
+import { Decimal, toSortKey } from './decimal';
 import type { Company, DecimalString, FrequencyUnit, ProblemInput } from './model';
 
 export type CostSettings = Pick<Company, 'weeksPerYear' | 'defaultHourlyCost'>;
@@ -17,6 +17,8 @@ export interface Figures {
   scoreSum: number | null;
   /** The priority over a denominator common to all problems, for exact comparison. */
   scaledPriority: Decimal | null;
+  minutesSortKey: string;
+  prioritySortKey: string;
 }
 
 /** The least common multiple of all possible score sums, 3 to 15. */
@@ -62,13 +64,16 @@ function calculateFigures(problem: ProblemInput, settings: CostSettings): Figure
   const hourlyRate = problem.hourlyCost ?? settings.defaultHourlyCost;
   const scoreSum = sumScores(problem);
   const priorityFactor = scoreSum === null ? null : SCORE_SUM_LCM / scoreSum;
+  const scaledPriority = multiplyIfKnown(personMinutes, priorityFactor);
   return {
     occurrences,
     personMinutes,
     hourlyRate,
     scaledCost: multiplyIfKnown(personMinutes, hourlyRate),
     scoreSum,
-    scaledPriority: multiplyIfKnown(personMinutes, priorityFactor),
+    scaledPriority,
+    minutesSortKey: toSortKey(personMinutes),
+    prioritySortKey: toSortKey(scaledPriority),
   };
 }
 

@@ -1,5 +1,4 @@
 import { compareStrings } from '../utils/text';
-import { compareDescending } from './decimal';
 import { type CostSettings, type Figures, getFigures, isIncomplete } from './figures';
 import type { Problem } from './model';
 
@@ -21,14 +20,14 @@ export function compareByCreation(a: Problem, b: Problem): number {
 /** Orders by hours, descending with unknown last, and then by creation. */
 export function compareByHours(a: CostedProblem, b: CostedProblem): number {
   return (
-    compareDescending(a.figures.personMinutes, b.figures.personMinutes) ||
+    compareStrings(b.figures.minutesSortKey, a.figures.minutesSortKey) ||
     compareByCreation(a.problem, b.problem)
   );
 }
 
 function compareByPriority(a: CostedProblem, b: CostedProblem): number {
   return (
-    compareDescending(a.figures.scaledPriority, b.figures.scaledPriority) || compareByHours(a, b)
+    compareStrings(b.figures.prioritySortKey, a.figures.prioritySortKey) || compareByHours(a, b)
   );
 }
 

@@ -1,16 +1,16 @@
 import { HOURS_MATCH_RATIO } from '../../config';
 import { joinWithAnd, normalizeText } from '../../utils/text';
-import type { Decimal } from '../decimal';
+import { toSortKey } from '../decimal';
 import { type CostSettings, type Figures, getAnnualHours, getFigures } from '../figures';
 import type { Formatter } from '../formatter';
 import type { DuplicatePair, Problem } from '../model';
-import { compareByCreation, type CostedProblem } from '../ranking';
+import { compareByCreation, compareByHours, type CostedProblem } from '../ranking';
 
 /** A problem with the values that matching needs, computed once. */
 export interface MatchCandidate extends CostedProblem {
   titleWords: readonly string[];
-  /** The smallest number of person-minutes that is within 20% of this problem's. */
-  minMatchingMinutes: Decimal | null;
+  /** The sort key of the fewest person-minutes that are within 20% of this problem's. */
+  minMatchingSortKey: string | null;
 }
 
 /** Apostrophe, hyphen-minus, Unicode hyphen and soft hyphen, after normalizeText. */
@@ -29,14 +29,19 @@ export function extractTitleWords(title: string): string[] {
   return [...new Set(normalizeText(title).replace(WORD_JOINERS, '').match(WORD))];
 }
 
-export function getMatchCandidate(problem: Problem, settings: CostSettings): MatchCandidate {
-  const figures = getFigures(problem, settings);
-  const candidate = candidateCache.get(figures) ?? {
+function createMatchCandidate(problem: Problem, figures: Figures): MatchCandidate {
+  const minMatchingMinutes = figures.personMinutes?.times(HOURS_MATCH_RATIO);
+  return {
     problem,
     figures,
     titleWords: extractTitleWords(problem.title),
-    minMatchingMinutes: figures.personMinutes?.times(HOURS_MATCH_RATIO) ?? null,
+    minMatchingSortKey: minMatchingMinutes ? toSortKey(minMatchingMinutes) : null,
   };
+}
+
+export function getMatchCandidate(problem: Problem, settings: CostSettings): MatchCandidate {
+  const figures = getFigures(problem, settings);
+  const candidate = candidateCache.get(figures) ?? createMatchCandidate(problem, figures);
   candidateCache.set(figures, candidate);
   return candidate;
 }
@@ -52,14 +57,11 @@ export function hasMatchingTitles(a: MatchCandidate, b: MatchCandidate): boolean
   return sharedOccurrenceCount > 0 && 2 * sharedOccurrenceCount >= totalWordCount;
 }
 
-function isAtLeast(value: Decimal | null, minimum: Decimal | null): boolean {
-  return value !== null && minimum !== null && value.greaterThanOrEqualTo(minimum);
-}
-
 export function hasMatchingHours(a: MatchCandidate, b: MatchCandidate): boolean {
+  if (a.minMatchingSortKey === null || b.minMatchingSortKey === null) return false;
   return (
-    isAtLeast(a.figures.personMinutes, b.minMatchingMinutes) &&
-    isAtLeast(b.figures.personMinutes, a.minMatchingMinutes)
+    a.figures.minutesSortKey >= b.minMatchingSortKey &&
+    b.figures.minutesSortKey >= a.minMatchingSortKey
   );
 }
 
@@ -73,12 +75,9 @@ export function isLikelyDuplicate(a: MatchCandidate, b: MatchCandidate): boolean
 
 /** Selects the problem with fewer hours, or the later one if the hours are equal or unknown. */
 export function selectHeldBackProblem(a: CostedProblem, b: CostedProblem): Problem {
-  const minutesA = a.figures.personMinutes;
-  const minutesB = b.figures.personMinutes;
-  if (minutesA === null || minutesB === null || minutesA.equals(minutesB)) {
-    return compareByCreation(a.problem, b.problem) > 0 ? a.problem : b.problem;
-  }
-  return minutesA.lessThan(minutesB) ? a.problem : b.problem;
+  const areHoursKnown = a.figures.personMinutes !== null && b.figures.personMinutes !== null;
+  const order = areHoursKnown ? compareByHours(a, b) : compareByCreation(a.problem, b.problem);
+  return order > 0 ? a.problem : b.problem;
 }
 
 /** The reasons contain no figures, so that new working weeks do not make every stored pair stale. */
