@@ -3,8 +3,9 @@ import { useCallback, useSyncExternalStore } from 'react';
 
 import { useServices } from '../context/ServicesContext';
 import type { Snapshot } from '../lib/model';
+import { waitForIdle } from '../utils/paint';
 
-/** Returns the saved data. A covered screen skips commits, and catches up when it regains focus. */
+/** Returns the saved data. A covered screen renders a commit when idle, or on focus if that is sooner. */
 export function useSnapshot(): Snapshot {
   const { storage } = useServices();
   const navigation = useNavigation();
@@ -15,6 +16,7 @@ export function useSnapshot(): Snapshot {
       // The timeout lets a form that has just saved unmount without rendering again.
       const unsubscribeFromStorage = storage.subscribe(() => {
         if (navigation.isFocused()) setTimeout(onChange);
+        else void waitForIdle().then(onChange);
       });
       return () => {
         unsubscribeFromFocus();

@@ -3,6 +3,7 @@ import { AppState, BackHandler } from 'react-native';
 
 import { Root } from '../../app/root';
 import { getConversationKey } from '../../src/storage/storage';
+import { buildProblem } from '../support/builders';
 import { createMemoryStorage } from '../support/memory-storage';
 import { addAudit, createCompanyServices, createTestDevice } from '../support/test-services';
 
@@ -13,6 +14,9 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
+
+// React Native defines this global at run time, but its Jest preset does not.
+globalThis.requestIdleCallback = (callback) => setTimeout(callback);
 
 let appStateListeners;
 let backListeners;
@@ -80,6 +84,24 @@ test('a failed write shows a toast and keeps the form', async () => {
   expect(screen.getByLabelText('Company name')).toHaveDisplayValue('Alder Lane');
 });
 
+test('new working weeks show a busy indicator at 500 problems', async () => {
+  const services = await createCompanyServices();
+  const auditId = await addAudit(services);
+  const problems = Array.from({ length: 500 }, () => buildProblem({ auditId }));
+  await services.database.runTransaction((transaction) =>
+    transaction.saveRows('problems', problems),
+  );
+  await renderApp(async () => services.database);
+  await pressButton(/Settings/);
+  fireEvent.changeText(await screen.findByLabelText('Working weeks per year'), '40');
+
+  // The transaction never settles, so the indicator stays mounted.
+  jest.spyOn(services.database, 'runTransaction').mockReturnValue(new Promise(() => {}));
+  await pressButton('Save');
+
+  expect(await screen.findByText('Reworking the figures')).toBeOnTheScreen();
+});
+
 describe('with a company and an audit', () => {
   let services;
   let auditId;
@@ -101,6 +123,13 @@ describe('with a company and an audit', () => {
     expect(await services.database.getRow('conversations', key)).toMatchObject({
       draft: { title: 'Half an answer' },
     });
+  });
+
+  test('a covered screen shows a commit before it regains focus', async () => {
+    await pressButton('New audit');
+    fireEvent.changeText(await screen.findByLabelText('Title'), 'Warehouse');
+    await pressButton('Start audit');
+    expect(await screen.findByText(/^2 audits/, { includeHiddenElements: true })).toBeOnTheScreen();
   });
 
   describe('and unsaved settings, the hardware back button', () => {
