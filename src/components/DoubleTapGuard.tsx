@@ -1,7 +1,8 @@
-import { type PropsWithChildren, type ReactElement, useEffect, useState } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { createRequiredContext } from './create-required-context';
+import { useExpiringState } from './useExpiringState';
 
 interface TapPosition {
   pageX: number;
@@ -23,24 +24,19 @@ export { useDoubleTapGuard };
  * screen, and the second would otherwise press the control that appears at the same position.
  */
 export function DoubleTapGuard({ children }: PropsWithChildren): ReactElement {
-  const [position, setPosition] = useState<TapPosition | null>(null);
+  const [overlay, setOverlay] = useExpiringState<TapPosition & { durationMs: number }>();
 
-  useEffect(() => {
-    if (position === null) return;
-    // The timeout can fire after a newer tap and before that tap's overlay is rendered.
-    const clearIfCurrent = (): void =>
-      setPosition((current) => (current === position ? null : current));
-    const timeoutId = setTimeout(clearIfCurrent, DOUBLE_TAP_TIMEOUT_MS);
-    return () => clearTimeout(timeoutId);
-  }, [position]);
+  function blockSecondTap(position: TapPosition): void {
+    setOverlay({ ...position, durationMs: DOUBLE_TAP_TIMEOUT_MS });
+  }
 
   return (
-    <DoubleTapContext value={setPosition}>
+    <DoubleTapContext value={blockSecondTap}>
       {children}
-      {position && (
+      {overlay && (
         <View
           collapsable={false}
-          style={[styles.overlay, { left: position.pageX, top: position.pageY }]}
+          style={[styles.overlay, { left: overlay.pageX, top: overlay.pageY }]}
         />
       )}
     </DoubleTapContext>

@@ -1,8 +1,15 @@
-import { type PropsWithChildren, type ReactElement, useCallback, useEffect, useState } from 'react';
+import { type PropsWithChildren, type ReactElement, useCallback, useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
 import { Toast, type ToastTone } from '../components/Toast';
+import { useExpiringState } from '../components/useExpiringState';
 import { createRequiredContext } from '../components/create-required-context';
+
+interface ToastState {
+  message: string;
+  tone: ToastTone;
+  durationMs: number;
+}
 
 type ShowToast = (message: string, tone?: ToastTone) => void;
 
@@ -13,25 +20,23 @@ const [ToastContext, useToast] = createRequiredContext<ShowToast>('ToastContext'
 export { useToast };
 
 export function ToastProvider({ children }: PropsWithChildren): ReactElement {
-  const [toast, setToast] = useState<{ message: string; tone: ToastTone } | null>(null);
+  const [toast, setToast] = useExpiringState<ToastState>();
+
   const showToast = useCallback<ShowToast>(
-    (message, tone = 'success') => setToast({ message, tone }),
-    [],
+    (message, tone = 'success') => setToast({ message, tone, durationMs: DURATIONS_MS[tone] }),
+    [setToast],
   );
 
   useEffect(() => {
-    if (toast === null) return;
-    AccessibilityInfo.announceForAccessibility(toast.message);
-    // The timeout can fire after a newer toast is requested and before that toast is rendered.
-    const hideIfCurrent = (): void => setToast((current) => (current === toast ? null : current));
-    const timeoutId = setTimeout(hideIfCurrent, DURATIONS_MS[toast.tone]);
-    return () => clearTimeout(timeoutId);
+    if (toast) AccessibilityInfo.announceForAccessibility(toast.message);
   }, [toast]);
 
   return (
     <ToastContext value={showToast}>
       {children}
-      {toast && <Toast {...toast} onDismiss={() => setToast(null)} />}
+      {toast && (
+        <Toast message={toast.message} tone={toast.tone} onDismiss={() => setToast(null)} />
+      )}
     </ToastContext>
   );
 }
