@@ -60,7 +60,6 @@ function KindConversation({ auditId, kindCode }: ConversationId): ReactElement {
     return (
       <ConversationSummary
         {...commonProps}
-
         nextKind={nextKind}
         onAddProblem={() => setIsAddingProblem(true)}
       />
@@ -71,7 +70,6 @@ function KindConversation({ auditId, kindCode }: ConversationId): ReactElement {
       key={formKey}
       {...commonProps}
       draftState={draftState}
-
       onDraftEnded={handleDraftEnded}
     />
   );

@@ -82,7 +82,9 @@ export function useConversationActions({
     requestCompletion: (draft) =>
       runAction(async (services) => {
         if (!isEmptyDraft(draft) && !(await confirmDiscard())) return;
-        await autosave.endDraft(() => completeConversation(services, conversationId));
+        await autosave.endDraft(() =>
+          completeConversation(services, conversationId, autosave.statusesOnMount),
+        );
         onMoveOn();
       }),
   };

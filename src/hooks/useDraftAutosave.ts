@@ -7,17 +7,19 @@ import { useToast } from '../context/ToastContext';
 import { findConversation } from '../lib/audits';
 import type { ConversationId, DraftState } from '../lib/model';
 import { isEmptyDraft } from '../lib/problem-draft';
-import { discardDraft, saveDraft } from '../services/conversations';
+import { getAudit } from '../lib/snapshot';
+import { discardDraft, saveDraft, type StatusesBeforeDraft } from '../services/conversations';
 import { getConversationKey } from '../storage/storage';
 import { getPendingDraft, setPendingDraft } from '../store/drafts';
 
 export interface DraftAutosave {
+  statusesOnMount: StatusesBeforeDraft;
   /** Saves after a pause, when the app leaves the foreground, or on unmount, whichever is first. */
   scheduleSave(draftState: DraftState): void;
   saveImmediately(draftState: DraftState): void;
   /** Writes the pending draft, if there is one. Rejects if the write fails. */
   flushPendingDraft(): Promise<void>;
-  /** Also restores the status that the conversation had before the draft. */
+  /** Also restores `statusesOnMount`. */
   deleteStoredDraft(): Promise<void>;
   /** Runs a `write` that removes the draft, and prevents a pending save from recreating it. */
   endDraft<Result>(write: () => Promise<Result>): Promise<Result>;
@@ -31,14 +33,17 @@ export function useDraftAutosave({ auditId, kindCode }: ConversationId): DraftAu
   const timeoutIdRef = useRef<ReturnType<typeof setTimeout>>(undefined);
   const key = getConversationKey({ auditId, kindCode });
 
-  const [statusOnMount] = useState(
-    () =>
-      findConversation(services.storage.getSnapshot().conversations, { auditId, kindCode })?.status,
-  );
+  const [statusesOnMount] = useState<StatusesBeforeDraft>(() => {
+    const snapshot = services.storage.getSnapshot();
+    return {
+      audit: getAudit(snapshot, auditId).status,
+      conversation: findConversation(snapshot.conversations, { auditId, kindCode })?.status,
+    };
+  });
 
   const deleteStoredDraft = useCallback(
-    () => discardDraft(services, { auditId, kindCode }, statusOnMount),
-    [services, auditId, kindCode, statusOnMount],
+    () => discardDraft(services, { auditId, kindCode }, statusesOnMount),
+    [services, auditId, kindCode, statusesOnMount],
   );
 
   const flushPendingDraft = useCallback(async () => {
@@ -66,6 +71,7 @@ export function useDraftAutosave({ auditId, kindCode }: ConversationId): DraftAu
   }, [flushOrShowError]);
 
   return {
+    statusesOnMount,
     flushPendingDraft,
     deleteStoredDraft,
     scheduleSave(draftState) {

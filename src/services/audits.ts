@@ -55,15 +55,24 @@ export function reopenAudit(services: Services, auditId: string): Promise<void> 
 }
 
 /** Returns the reasons for refusing. The audit is complete if and only if the list is empty. */
+export async function markAuditComplete(
+  services: Services,
+  transaction: Transaction,
+  auditId: string,
+): Promise<string[]> {
+  const progress = listKindProgress(await transaction.readSnapshot(), auditId);
+  const refusalReasons = describeUnfinishedKinds(progress);
+  if (refusalReasons.length === 0) {
+    await updateAuditRow(services, transaction, auditId, { status: 'complete' });
+  }
+  return refusalReasons;
+}
+
+/** Runs markAuditComplete in its own transaction. */
 export function finishAudit(services: Services, auditId: string): Promise<string[]> {
-  return services.storage.runTransaction(async (transaction) => {
-    const progress = listKindProgress(await transaction.readSnapshot(), auditId);
-    const refusalReasons = describeUnfinishedKinds(progress);
-    if (refusalReasons.length === 0) {
-      await updateAuditRow(services, transaction, auditId, { status: 'complete' });
-    }
-    return refusalReasons;
-  });
+  return services.storage.runTransaction((transaction) =>
+    markAuditComplete(services, transaction, auditId),
+  );
 }
 
 /** Skips the kinds that are not started. Kinds in progress are unchanged. */

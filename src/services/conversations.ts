@@ -1,8 +1,20 @@
 import { isFinishedStatus, listConversationProblems } from '../lib/audits';
-import type { Conversation, ConversationId, ConversationStatus, DraftState } from '../lib/model';
+import type {
+  AuditStatus,
+  Conversation,
+  ConversationId,
+  ConversationStatus,
+  DraftState,
+} from '../lib/model';
 import { getConversationKey, getRequiredRow, type Transaction } from '../storage/storage';
-import { updateAuditRow } from './audits';
+import { markAuditComplete, updateAuditRow } from './audits';
 import type { Services } from './services';
+
+/** The statuses that saving a draft overwrites, and that discarding it restores. */
+export interface StatusesBeforeDraft {
+  audit?: AuditStatus;
+  conversation?: ConversationStatus;
+}
 
 type ConversationChanges = Pick<Conversation, 'status'> & Partial<Conversation>;
 
@@ -52,30 +64,48 @@ export function saveDraft(
   );
 }
 
-/** Restores `statusBeforeDraft` if it was done or skipped. */
+/** Completes an audit that a draft reopened, unless one of its kinds is unfinished. */
+async function restoreAuditStatus(
+  services: Services,
+  transaction: Transaction,
+  { auditId }: ConversationId,
+  statusesBeforeDraft: StatusesBeforeDraft,
+): Promise<void> {
+  const audit = await getRequiredRow(transaction, 'audits', auditId);
+  if (statusesBeforeDraft.audit === 'complete' && audit.status === 'draft') {
+    await markAuditComplete(services, transaction, auditId);
+  }
+}
+
+/** Restores the conversation's status if it was done or skipped, and the audit's if it was complete. */
 export function discardDraft(
   services: Services,
   conversationId: ConversationId,
-  statusBeforeDraft: ConversationStatus = 'not_started',
+  statusesBeforeDraft: StatusesBeforeDraft = {},
 ): Promise<void> {
+  const previousStatus = statusesBeforeDraft.conversation ?? 'not_started';
   return services.storage.runTransaction(async (transaction) => {
     const problems = listConversationProblems(
       await transaction.listRows('problems'),
       conversationId,
     );
     const defaultStatus = problems.length > 0 ? 'done' : 'not_started';
-    const status = isFinishedStatus(statusBeforeDraft) ? statusBeforeDraft : defaultStatus;
+    const status = isFinishedStatus(previousStatus) ? previousStatus : defaultStatus;
     await saveConversationRow(services, transaction, conversationId, { status, ...NO_DRAFT });
+    await restoreAuditStatus(services, transaction, conversationId, statusesBeforeDraft);
   });
 }
 
+/** Marks the conversation done without adding a problem, which discards any draft. */
 export function completeConversation(
   services: Services,
   conversationId: ConversationId,
+  statusesBeforeDraft: StatusesBeforeDraft = {},
 ): Promise<void> {
-  return services.storage.runTransaction((transaction) =>
-    markConversationDone(services, transaction, conversationId),
-  );
+  return services.storage.runTransaction(async (transaction) => {
+    await markConversationDone(services, transaction, conversationId);
+    await restoreAuditStatus(services, transaction, conversationId, statusesBeforeDraft);
+  });
 }
 
 /** Keeps the saved problems and the draft. */

@@ -123,6 +123,15 @@ test('typing and then clearing the text leaves a done kind done', async ({ app }
   await expect(app.getButton(/^Duplicated work/)).toContainText('Done');
 });
 
+test('discarding a draft leaves a finished audit finished', async ({ app }) => {
+  await app.tapButtons('Go back', 'Skip the rest', 'Finish audit', /^Duplicated work/);
+  await app.enterValue('Title', 'Half an answer');
+  await app.tapButtons('Next', 'Discard draft', 'Discard');
+  await expect(app.getInput('Title')).toBeEmpty();
+  await app.tapButtons('Go back');
+  await expect(app.getButton('Reopen audit')).toBeVisible();
+});
+
 test('an audit that finds nothing takes 18 taps', async ({ app }) => {
   for (const { name } of kinds) {
     await expect(app.getText(name)).toBeVisible();

@@ -3,7 +3,12 @@ import { findNextUnfinishedKind, listKindProgress } from '../../../src/lib/audit
 import { describeAuditDependents, findAuditRows } from '../../../src/lib/dependents';
 import { createInitialDraft } from '../../../src/lib/problem-draft';
 import { deleteAudit, finishAudit, skipRemainingKinds } from '../../../src/services/audits';
-import { discardDraft, saveDraft, skipConversation } from '../../../src/services/conversations';
+import {
+  completeConversation,
+  discardDraft,
+  saveDraft,
+  skipConversation,
+} from '../../../src/services/conversations';
 import { createProblem, updateProblem } from '../../../src/services/problems';
 import { getConversationKey } from '../../../src/storage/storage';
 import { buildProblemInput, formatter } from '../../support/builders';
@@ -61,6 +66,27 @@ describe('finishing an audit', () => {
     await skipRemainingKinds(services, auditId);
     await finishAudit(services, auditId);
     await saveDraft(services, conversationId, DRAFT_STATE);
+    expect(await readAudit()).toMatchObject({ status: 'draft' });
+  });
+});
+
+describe.each([
+  ['discardDraft', discardDraft],
+  ['completeConversation', completeConversation],
+])('when every other kind is skipped, %s', (_name, removeDraft) => {
+  beforeEach(async () => {
+    await skipRemainingKinds(services, auditId);
+    await saveDraft(services, conversationId, DRAFT_STATE);
+  });
+
+  test.each(['complete', 'draft'])('restores the audit status "%s"', async (status) => {
+    await removeDraft(services, conversationId, { audit: status, conversation: 'skipped' });
+    expect(await readAudit()).toMatchObject({ status });
+  });
+
+  test('does not complete the audit once another kind is in progress', async () => {
+    await saveDraft(services, { auditId, kindCode: 'rework' }, DRAFT_STATE);
+    await removeDraft(services, conversationId, { audit: 'complete', conversation: 'skipped' });
     expect(await readAudit()).toMatchObject({ status: 'draft' });
   });
 });
