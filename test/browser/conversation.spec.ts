@@ -124,7 +124,12 @@ test('typing and then clearing the text leaves a done kind done', async ({ app }
 });
 
 test('discarding a draft leaves a finished audit finished', async ({ app }) => {
-  await app.tapButtons('Go back', 'Skip the rest', 'Finish audit', /^Duplicated work/);
+  await app.tapButtons('Go back', 'Skip the rest');
+  await expect(app.getButton('Skip the rest')).toBeHidden();
+  await app.tapButtons('Finish audit');
+  await expect(app.getText('Complete')).toBeVisible();
+
+  await app.tapButtons(/^Duplicated work/);
   await app.enterValue('Title', 'Half an answer');
   await app.tapButtons('Next', 'Discard draft', 'Discard');
   await expect(app.getInput('Title')).toBeEmpty();
