@@ -1,7 +1,8 @@
 // Import this module only through use-deferred-screens, so that it stays out of start-up.
 
-// On a first launch, this has Home ready by the time that Company setup is saved.
+// These are in the launch bundle. Evaluating them here keeps that work out of their first tap.
 import './navigator';
+import './problems/problem-list';
 
 export { default as AuditForm } from './audits/audit-form';
 export { default as AuditList } from './audits/audit-list';
@@ -15,7 +16,6 @@ export { default as ImprovementForm } from './improvements/improvement-form';
 export { default as ImprovementList } from './improvements/improvement-list';
 export { default as ProblemDetail } from './problems/problem-detail';
 export { default as ProblemEdit } from './problems/problem-edit';
-export { default as ProblemList } from './problems/problem-list';
 export { default as ReportsBackup } from './reports/reports-backup';
 export { default as EraseData } from './settings/erase-data';
 export { default as Settings } from './settings/settings';

@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { LoadingPage } from '../src/components/LoadingPage';
 import { colors } from '../src/theme';
 import HomeScreen from './home/home';
+import { ProblemListScreen } from './problems/problem-list';
 import { DEFERRED_ROUTE_NAMES, type RouteParams } from './routes';
 import type { DeferredScreens } from './use-deferred-screens';
 
@@ -24,6 +25,8 @@ export function Navigator({ deferredScreens }: NavigatorProps): ReactElement {
     <NavigationContainer theme={NAVIGATION_THEME} documentTitle={DOCUMENT_TITLE_OPTIONS}>
       <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
         <Stack.Screen name="Home" component={HomeScreen} />
+        {/* The ranked list opens without waiting for the deferred screens. */}
+        <Stack.Screen name="ProblemList" getComponent={() => ProblemListScreen} />
         {DEFERRED_ROUTE_NAMES.map((name) => (
           <Stack.Screen
             key={name}

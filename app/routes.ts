@@ -33,7 +33,6 @@ export const DEFERRED_ROUTE_NAMES = [
   'AuditForm',
   'ConversationList',
   'Conversation',
-  'ProblemList',
   'ProblemDetail',
   'ProblemEdit',
   'DuplicateReview',

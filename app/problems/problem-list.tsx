@@ -19,7 +19,8 @@ import { resetFilters, useFilterStore } from '../../src/store/filters';
 import { useAppNavigation } from '../routes';
 import { ProblemFilters } from './problem-filters';
 
-export default function ProblemListScreen(): ReactElement {
+/** A named export, because Metro evaluates a default import at launch instead of on first use. */
+export function ProblemListScreen(): ReactElement {
   const navigation = useAppNavigation();
   const snapshot = useSnapshot();
   const formatter = useFormatter();
